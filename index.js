@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { createDeviceServices } from './services/createDeviceServices';
+
+const services = createDeviceServices({ apiUrl: process.env.EXPO_PUBLIC_API_URL });
+
+registerRootComponent(function Root() {
+  return <App services={services} />;
+});

@@ -1,0 +1,14 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TAB_ROUTES } from './tabs';
+
+const Tab = createBottomTabNavigator();
+
+export default function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }}>
+      {TAB_ROUTES.map(({ name, getComponent, options }) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} options={options} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+/**
+ * The tabs in display order: Home, Tickets, Scan, Favourites, Menu.
+ *
+ * @type {import('./routes').Route[]}
+ */
+export const TAB_ROUTES = [];
