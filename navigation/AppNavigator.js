@@ -1,5 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
+import AppEffects from './AppEffects';
 import { linking } from './linking';
 import { STACK_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
@@ -8,15 +10,24 @@ const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-export default function AppNavigator() {
+/** Passes `containerProps` to the `NavigationContainer`. */
+export default function AppNavigator({ routes = STACK_ROUTES, ...containerProps }) {
+  const [isReady, setIsReady] = useState(false);
+
   return (
-    <NavigationContainer linking={linking} theme={DarkTheme}>
+    <NavigationContainer
+      linking={linking}
+      theme={DarkTheme}
+      onReady={() => setIsReady(true)}
+      {...containerProps}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {STACK_ROUTES.map(({ name, getComponent, options }) => (
+        {routes.map(({ name, getComponent, options }) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
         ))}
       </Stack.Navigator>
+      {isReady && <AppEffects />}
     </NavigationContainer>
   );
 }

@@ -1,10 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createApiClient } from './api/client';
+import { createConnectivity } from './connectivity';
+import { deviceLocation } from './location';
 import { secureTokenStorage } from './tokenStorage';
 
 /** Returns the adapters that a phone runs with. */
 export function createDeviceServices({ apiUrl }) {
   return {
-    apiUrl,
+    api: createApiClient({ baseUrl: apiUrl }),
+    connectivity: createConnectivity(apiUrl),
+    location: deviceLocation,
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,
   };

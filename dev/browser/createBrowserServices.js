@@ -1,11 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createApiClient } from '../../services/api/client';
 import { buildApiUrl } from '../apiUrl';
+import { browserConnectivity } from './connectivity';
+import { browserLocation } from './location';
 import { browserTokenStorage } from './tokenStorage';
 
 /** Returns the stand-ins that the browser preview runs with. */
 export function createBrowserServices() {
+  const apiUrl = buildApiUrl(window.location.hostname);
   return {
-    apiUrl: buildApiUrl(window.location.hostname),
+    api: createApiClient({ baseUrl: apiUrl }),
+    connectivity: browserConnectivity,
+    location: browserLocation,
     storage: AsyncStorage,
     tokenStorage: browserTokenStorage,
   };

@@ -1,0 +1,7 @@
+import { useSignInRedirect } from '../hooks/useSignInRedirect';
+
+/** Hosts the hooks and dialogs that run whichever screen is open. It can use `useNavigation`. */
+export default function AppEffects() {
+  useSignInRedirect();
+  return null;
+}

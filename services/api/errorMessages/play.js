@@ -1,0 +1,1 @@
+export const playMessages = { draw_closed: 'Sales for this draw have closed.' };

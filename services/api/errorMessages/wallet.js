@@ -1,0 +1,3 @@
+export const walletMessages = {
+  payments_unavailable: 'Payments aren’t available right now. Please try again later.',
+};
