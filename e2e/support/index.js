@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export * from './device';
+export * from './fixtures';
+export * from './server';

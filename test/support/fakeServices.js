@@ -1,0 +1,65 @@
+import { createApiClient } from '../../services/api/client';
+import { API_URL } from './fakeApi';
+
+export const TEST_SESSION = { token: 'token-1', playerId: 'player-1' };
+
+export function createFakeStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export function createFakeTokenStorage(session) {
+  let storedValue = session ? JSON.stringify(session) : null;
+  return {
+    read: async () => storedValue,
+    write: async (value) => {
+      storedValue = value;
+    },
+    remove: async () => {
+      storedValue = null;
+    },
+  };
+}
+
+function createFakeConnectivity(isOnline) {
+  let notifyListener;
+  return {
+    subscribe(listener) {
+      notifyListener = listener;
+      listener(isOnline);
+      return () => {};
+    },
+    setOnline: (value) => notifyListener(value),
+  };
+}
+
+/** Returns a location adapter with permission and a fix in Wellington. */
+export function createFakeLocation(overrides) {
+  return {
+    getPermission: jest.fn(async () => 'granted'),
+    requestPermission: jest.fn(async () => 'granted'),
+    hasServicesEnabled: jest.fn(async () => true),
+    openSettings: jest.fn(async () => {}),
+    getFix: jest.fn(async () => ({
+      lat: -41.2865,
+      lng: 174.7762,
+      timestamp: Date.now(),
+      mocked: false,
+    })),
+    ...overrides,
+  };
+}
+
+export function createFakeServices({ fakeApi, isSignedIn, isOnline }) {
+  return {
+    api: createApiClient({ baseUrl: API_URL, fetch: fakeApi.fetch }),
+    connectivity: createFakeConnectivity(isOnline),
+    location: createFakeLocation(),
+    storage: createFakeStorage(),
+    tokenStorage: createFakeTokenStorage(isSignedIn ? TEST_SESSION : null),
+  };
+}
