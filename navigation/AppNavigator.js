@@ -1,24 +1,31 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { ToastHost } from '../components/ui';
 import AppEffects from './AppEffects';
 import { linking } from './linking';
 import { STACK_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
+import { navigationTheme } from './theme';
 
 const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 /** Passes `containerProps` to the `NavigationContainer`. */
-export default function AppNavigator({ routes = STACK_ROUTES, ...containerProps }) {
+export default function AppNavigator({ routes = STACK_ROUTES, onReady, ...containerProps }) {
   const [isReady, setIsReady] = useState(false);
+
+  function handleReady() {
+    setIsReady(true);
+    onReady?.();
+  }
 
   return (
     <NavigationContainer
       linking={linking}
-      theme={DarkTheme}
-      onReady={() => setIsReady(true)}
+      theme={navigationTheme}
+      onReady={handleReady}
       {...containerProps}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
@@ -28,6 +35,7 @@ export default function AppNavigator({ routes = STACK_ROUTES, ...containerProps 
         ))}
       </Stack.Navigator>
       {isReady && <AppEffects />}
+      <ToastHost />
     </NavigationContainer>
   );
 }

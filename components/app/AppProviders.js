@@ -1,10 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAppStartup } from '../../hooks/useAppStartup';
 import { ServicesContext } from '../../hooks/useServices';
 import { createQueryClient } from '../../services/queryCache';
+import { colors } from '../../styles/theme';
 
 /** Renders `children` once the stored session and query cache have loaded. */
 export default function AppProviders({ services, children }) {
@@ -12,7 +14,7 @@ export default function AppProviders({ services, children }) {
   const isReady = useAppStartup(services, queryClient);
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <QueryClientProvider client={queryClient}>{isReady && children}</QueryClientProvider>
@@ -21,3 +23,7 @@ export default function AppProviders({ services, children }) {
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});
