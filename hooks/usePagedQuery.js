@@ -3,24 +3,17 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 const flattenPages = ({ pages }) => pages.flatMap((page) => page.items);
 
 /**
- * Queries a `{ items, nextCursor }` list. `data` is the array of all loaded items, and `loadMore`
- * suits a list's `onEndReached`.
+ * Queries a `{ items, nextCursor }` list. `data` is the array of all loaded items.
  *
  * @param {object} options `fetchPage`, and any options of `useInfiniteQuery`.
  * @param {(cursor: string | undefined) => Promise<object>} options.fetchPage
  */
 export function usePagedQuery({ fetchPage, ...options }) {
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
   });
-
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
-
-  return { ...query, loadMore };
 }

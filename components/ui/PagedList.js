@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -17,8 +17,8 @@ const POSITION_KEEPING = { disabled: true };
 const getItemId = (item) => item.id;
 
 /**
- * A list with every query state, pull to refresh and paging. `query` is an infinite query of
- * `{ items }` pages; `items` overrides the flattened pages and is required for a plain query.
+ * A list with every query state, pull to refresh and paging. `query.data` is an array, as
+ * usePagedQuery returns; `items` overrides it.
  */
 export default function PagedList({
   query,
@@ -33,10 +33,7 @@ export default function PagedList({
   const bottomInset = useBottomInset();
   const isOnline = useIsOnline();
   const refreshControl = usePullToRefresh(isOnline ? query.refetch : undefined);
-  const data = useMemo(
-    () => items ?? query.data?.pages?.flatMap((page) => page.items) ?? [],
-    [items, query.data],
-  );
+  const data = items ?? query.data ?? [];
   const Separator = useCallback(() => <View style={{ height: gap }} />, [gap]);
   const padding = {
     paddingHorizontal: spacing.lg,

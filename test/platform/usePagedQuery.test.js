@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { PagedList, Text } from '../../components/ui';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useServices } from '../../hooks/useServices';
 import { buildPage } from '../fixtures/page';
@@ -8,25 +7,18 @@ import { renderComponent } from '../support/render';
 
 function DrawList() {
   const { api } = useServices();
-  const { data, loadMore } = usePagedQuery({
+  const query = usePagedQuery({
     queryKey: ['draws'],
     fetchPage: (cursor) => api.GET('/draws', { params: { query: { cursor } } }),
   });
-  return (
-    <>
-      <FlashList data={data} renderItem={({ item }) => <Text>{item.id}</Text>} />
-      <Button title="More" onPress={loadMore} />
-    </>
-  );
+  return <PagedList query={query} renderItem={({ item }) => <Text>{item.id}</Text>} />;
 }
 
-it('appends the page at nextCursor', async () => {
+it('appends the page at nextCursor when the end of the list is in view', async () => {
   const getPage = ({ query }) =>
     query.cursor === 'c2' ? buildPage([{ id: 'main-1' }]) : buildPage([{ id: 'main-2' }], 'c2');
-  const { user } = await renderComponent(<DrawList />, { api: { 'GET /draws': getPage } });
-  await screen.findByText('main-2');
 
-  await user.press(screen.getByRole('button', { name: 'More' }));
+  await renderComponent(<DrawList />, { api: { 'GET /draws': getPage } });
 
   expect(await screen.findByText('main-1')).toBeOnTheScreen();
   expect(screen.getByText('main-2')).toBeOnTheScreen();
