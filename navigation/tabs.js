@@ -3,4 +3,6 @@
  *
  * @type {import('./routes').Route[]}
  */
-export const TAB_ROUTES = [];
+export const TAB_ROUTES = [
+  { name: 'Home', path: '', getComponent: () => require('../screens/home/HomeScreen').default },
+];

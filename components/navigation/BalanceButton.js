@@ -10,7 +10,7 @@ import { Icon, Text, Touchable } from '../ui';
 export default function BalanceButton() {
   const navigation = useNavigation();
   const { data: wallet } = useWallet();
-  const amount = wallet && formatCents(wallet.balanceCents - wallet.pendingWithdrawCents);
+  const amount = wallet && formatCents(wallet.availableCents);
 
   return (
     <Touchable

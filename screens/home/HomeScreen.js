@@ -1,0 +1,64 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import GameRows from '../../components/home/GameRows';
+import JackpotCard from '../../components/home/JackpotCard';
+import LatestNumbersCard from '../../components/home/LatestNumbersCard';
+import ShortcutTiles from '../../components/home/ShortcutTiles';
+import AppHeader from '../../components/navigation/AppHeader';
+import {
+  QueryFallback,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+  StaleDataNotice,
+} from '../../components/ui';
+import { useGames } from '../../hooks/useGames';
+import { radii } from '../../styles/theme';
+
+const HERO_GAME_CODES = ['main', 'bonus'];
+
+const SKELETON = (
+  <>
+    <Skeleton height={182} radius={radii.hero} />
+    <SkeletonRows count={3} />
+  </>
+);
+
+export default function HomeScreen({ navigation }) {
+  const queryClient = useQueryClient();
+  const gamesQuery = useGames();
+  const games = gamesQuery.data;
+  const [mainRules, bonusRules] = HERO_GAME_CODES.map((code) =>
+    games?.find((rules) => rules.code === code),
+  );
+
+  return (
+    <Screen header={<AppHeader />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <StaleDataNotice query={gamesQuery} />
+      {games ? (
+        <>
+          <JackpotCard
+            mainRules={mainRules}
+            bonusRules={bonusRules}
+            onPlay={() => navigation.navigate('Buy', { game: 'main', withBonus: true })}
+          />
+          <ShortcutTiles />
+          <GameRows
+            games={games.filter(({ code }) => !HERO_GAME_CODES.includes(code))}
+            onSelect={(game) => navigation.navigate('Buy', { game })}
+          />
+          {mainRules.latestDraw && <LatestNumbersCard draw={mainRules.latestDraw} />}
+        </>
+      ) : (
+        <>
+          <QueryFallback
+            query={gamesQuery}
+            skeleton={SKELETON}
+            errorTitle="We couldn't load the games"
+          />
+          <ShortcutTiles />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { BonusSwitchRow, LineEditor } from '../../components/lines';
+import CostBar from '../../components/play/CostBar';
+import HowToPlaySheet from '../../components/play/HowToPlaySheet';
+import {
+  ConfirmDialog,
+  IconButton,
+  ListRow,
+  Notice,
+  OfflineNotice,
+  QueryFallback,
+  Screen,
+  Skeleton,
+  Stepper,
+} from '../../components/ui';
+import { GAMES, TICKET_GAME_CODES } from '../../constants/games';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useLineEditor } from '../../hooks/useLineEditor';
+import { radii, sizes } from '../../styles/theme';
+import { playHaptic } from '../../utils/haptics';
+import { calculateTicketCost } from '../../utils/ticketCost';
+import { formatDay } from '../../utils/time';
+
+const SKELETON = (
+  <>
+    <Skeleton width={160} height={sizes.touchTarget} radius={radii.chip} />
+    <Skeleton height={sizes.touchTarget} radius={radii.control} />
+    <Skeleton height={380} radius={radii.card} />
+  </>
+);
+
+export default function BuyScreen({ navigation, route }) {
+  // A deep link can name any game.
+  const game = TICKET_GAME_CODES.includes(route.params?.game) ? route.params.game : 'main';
+  const editor = useLineEditor({ ...route.params, game });
+  const { rules, bonusRules, lines, withBonus } = editor;
+  const [drawCount, setDrawCount] = useState(1);
+  const [openSheet, setOpenSheet] = useState(null);
+  const [hasTriedReview, setHasTriedReview] = useState(false);
+  // A completed purchase removes this screen from under Confirm, which must not ask.
+  const isFocused = useIsFocused();
+  const { dialogProps } = useDiscardGuard(isFocused && editor.isDirty);
+
+  if (!rules) {
+    return (
+      <Screen title={GAMES[game].name}>
+        <QueryFallback
+          query={editor.rulesQuery}
+          skeleton={SKELETON}
+          errorTitle="We couldn't load this game"
+        />
+      </Screen>
+    );
+  }
+
+  function requireValidLines(onValid) {
+    setHasTriedReview(!editor.isValid);
+    if (editor.isValid) onValid();
+    else playHaptic('warning');
+  }
+
+  const reviewTicket = () =>
+    navigation.navigate('Confirm', {
+      game,
+      lines,
+      withBonus,
+      drawCount,
+      drawId: rules.nextDraw?.id,
+    });
+  const saveFavourite = () => navigation.navigate('EditFavourite', { game, lines, withBonus });
+
+  return (
+    <Screen
+      title={GAMES[game].name}
+      headerRight={
+        <IconButton
+          icon="information-outline"
+          label="How to play"
+          onPress={() => setOpenSheet('howToPlay')}
+        />
+      }
+      footer={
+        <CostBar
+          lineCount={lines.length}
+          drawCount={drawCount}
+          costCents={calculateTicketCost({ ...editor, lineCount: lines.length, drawCount })}
+          error={hasTriedReview ? editor.validationMessage : null}
+          onReview={() => requireValidLines(reviewTicket)}
+        />
+      }
+    >
+      <OfflineNotice message="You can choose numbers now, and buy when you're back online." />
+      {rules.salesSuspended && (
+        <Notice
+          tone="warning"
+          title="Sales are paused"
+          message="You can still choose numbers and save them as a favourite."
+        />
+      )}
+      <LineEditor
+        editor={editor}
+        action={{
+          label: 'Favourite',
+          icon: 'heart-outline',
+          onPress: () => setOpenSheet('favourites'),
+        }}
+      >
+        {game === 'main' && <BonusSwitchRow editor={editor} showJackpot />}
+        <ListRow
+          title="Draws"
+          subtitle={rules.nextDraw && `From ${formatDay(rules.nextDraw.drawAt)}`}
+          right={
+            <Stepper
+              label="draws"
+              value={drawCount}
+              max={rules.maxDrawCount}
+              onChange={setDrawCount}
+            />
+          }
+        />
+        <ListRow
+          title="Save as favourite"
+          subtitle="Play these numbers again later"
+          onPress={() => requireValidLines(saveFavourite)}
+        />
+      </LineEditor>
+      <HowToPlaySheet
+        visible={openSheet === 'howToPlay'}
+        rules={rules}
+        bonusRules={bonusRules}
+        onClose={() => setOpenSheet(null)}
+      />
+      <ConfirmDialog
+        {...dialogProps}
+        title="Discard these numbers?"
+        message="You haven't bought this ticket."
+        cancelLabel="Keep them"
+      />
+    </Screen>
+  );
+}
