@@ -1,0 +1,27 @@
+"""The app with stand-in services and the /dev routes."""
+
+from flask import Flask
+from flask_cors import CORS
+
+from dev import routes
+from dev.settings import load_dev_settings
+from fantail.app import create_app
+from fantail.live_events import RedisEventPublisher
+from fantail.services import Clock, Services
+from tests.fakes.payment_gateway import FakePaymentGateway
+
+
+def create_dev_app(clock: Clock) -> Flask:
+    settings = load_dev_settings()
+    app = create_app(
+        settings,
+        Services(
+            clock=clock,
+            event_publisher=RedisEventPublisher(settings.redis_url),
+            payment_gateway=FakePaymentGateway(),
+        ),
+    )
+    app.register_blueprint(routes.blueprint)
+    # The browser preview is served from another port.
+    CORS(app, expose_headers=["Date"], max_age=3600)
+    return app

@@ -1,0 +1,28 @@
+"""Players for the seed data, the /dev routes and the tests."""
+
+from datetime import date
+from functools import cache
+
+from fantail.accounts.models import Player
+from fantail.accounts.service import password_hasher, register_player
+from fantail.wallet.models import TransactionType
+from fantail.wallet.service import post_transaction
+
+_hash_password = cache(password_hasher.hash)
+
+
+def create_player(
+    email: str, password: str, *, name: str = "Aroha Ngata", verified: bool = True
+) -> Player:
+    player = register_player(
+        email, _hash_password(password), name, date(1988, 3, 14), "+64211234567"
+    )
+    player.verified = verified
+    return player
+
+
+def add_funds(player_id: int, amount_cents: int) -> None:
+    if amount_cents:
+        post_transaction(
+            player_id, TransactionType.TOPUP, amount_cents, ref="", details={"source": "card"}
+        )

@@ -1,0 +1,73 @@
+"""The order of the seeded events."""
+
+from datetime import timedelta
+from itertools import takewhile
+
+from dev.draws import run_draw
+from dev.players import add_funds, create_player
+from dev.seed import tickets
+from dev.seed.context import SeedContext
+from dev.settings import load_dev_accounts
+from fantail.database import get_session
+from fantail.draws.queries import find_draw_on_sale
+from fantail.draws.schedule import LEADING_GAMES, extend_schedule
+from fantail.games.rules import GAME_RULES, GameCode
+from fantail.games.schedule import generate_close_times
+from fantail.stores.models import Store
+from fantail.terminal.keys import create_terminal
+from tests.fakes.clock import FakeClock
+
+HISTORY_DURATION = timedelta(weeks=4)
+FIRST_DRAW_NUMBERS = {GameCode.MAIN: 2193, GameCode.KENO: 24_310, GameCode.TARGET: 5_870}
+
+
+def seed_history(clock: FakeClock) -> None:
+    now = clock.time
+    clock.time = start_time = now - HISTORY_DURATION
+    context = _create_context(clock)
+    for game in LEADING_GAMES:
+        extend_schedule(game, FIRST_DRAW_NUMBERS[game])
+    add_funds(context.player_id, 50_00)
+
+    # The first draw is held over a year ago, so that its prizes have expired.
+    clock.time = start_time - timedelta(days=365)
+    tickets.sell_expired_ticket(context)
+    run_draw(GameCode.MAIN, tickets.LATEST_MAIN_RESULT)
+
+    draw_delay = GAME_RULES[GameCode.MAIN].schedule.draw_delay
+    close_times = generate_close_times(GameCode.MAIN, start_time)
+    *_, previous_close, latest_close = takewhile(lambda at: at + draw_delay < now, close_times)
+
+    context.advance_to(previous_close - timedelta(hours=30))
+    tickets.buy_for_previous_draw(context)
+    context.hold_draw(GameCode.MAIN, tickets.PREVIOUS_MAIN_RESULT)
+
+    context.advance_to(latest_close - timedelta(hours=30))
+    find_draw_on_sale(GameCode.BONUS).jackpot_cents = 16_000_000_00
+    tickets.buy_for_latest_draw(context)
+    context.hold_draw(GameCode.MAIN, tickets.LATEST_MAIN_RESULT)
+
+    context.advance_to(now)
+    tickets.buy_for_next_draw(context)
+    get_session().commit()
+
+
+def _create_context(clock: FakeClock) -> SeedContext:
+    accounts = load_dev_accounts()
+    verified_login, unverified_login = accounts["players"]
+    player = create_player(verified_login["email"], verified_login["password"])
+    create_player(
+        unverified_login["email"], unverified_login["password"], name="Sam Tane", verified=False
+    )
+    store = Store(
+        code="0001",
+        name="Harbour Books",
+        lat=-45.8742,
+        lng=170.5036,
+        street="12 Harbour Street",
+        town="Dunedin",
+        hours="Mon-Sun 08:00-20:00",
+    )
+    get_session().add(store)
+    get_session().flush()
+    return SeedContext(clock, player.id, create_terminal(store.id, accounts["terminalKey"]))

@@ -1,0 +1,76 @@
+"""The app factory."""
+
+from flask import Flask
+from flask.cli import AppGroup
+from flask_smorest import Api
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from fantail.accounts import routes as account_routes
+from fantail.api import health
+from fantail.api.blueprint import DrawIdConverter, IdConverter
+from fantail.api.caching import configure_public_cache
+from fantail.api.error_handlers import register_error_handlers
+from fantail.api.json import OrjsonProvider
+from fantail.api.rate_limits import configure_rate_limits
+from fantail.api.schemas import ErrorSchema
+from fantail.api.sockets import configure_sockets
+from fantail.database import configure_database
+from fantail.draws import routes as draw_routes
+from fantail.idempotency import routes as idempotency_routes
+from fantail.location import routes as location_routes
+from fantail.scheduler import configure_celery
+from fantail.services import Services
+from fantail.settings import Settings
+from fantail.terminal import routes as terminal_routes
+from fantail.tickets import routes as ticket_routes
+from fantail.tickets import scan_routes
+from fantail.wallet import routes as wallet_routes
+
+BLUEPRINTS = (
+    health.blueprint,
+    account_routes.blueprint,
+    draw_routes.blueprint,
+    idempotency_routes.blueprint,
+    location_routes.blueprint,
+    scan_routes.blueprint,
+    terminal_routes.blueprint,
+    ticket_routes.blueprint,
+    wallet_routes.blueprint,
+)
+
+COMMAND_GROUPS: tuple[AppGroup, ...] = ()
+
+
+class FantailApi(Api):
+    ERROR_SCHEMA = ErrorSchema
+
+
+def create_app(settings: Settings, services: Services) -> Flask:
+    app = Flask("fantail", static_folder=None)
+    app.json = OrjsonProvider(app)
+    app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=settings.max_body_bytes)
+    app.extensions["settings"] = settings
+    app.extensions["services"] = services
+
+    configure_database(app, settings)
+    configure_rate_limits(app, settings)
+    configure_public_cache(app, settings)
+    configure_celery(app, settings)
+    configure_sockets(app, settings)
+    _register_api(app)
+    register_error_handlers(app)
+    for command_group in COMMAND_GROUPS:
+        app.cli.add_command(command_group)
+    if settings.trusted_proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def _register_api(app: Flask) -> None:
+    app.config.update(API_TITLE="Fantail", API_VERSION="1.0.0", OPENAPI_VERSION="3.1.0")
+    app.url_map.converters.update(id=IdConverter, draw_id=DrawIdConverter)
+    api = app.extensions["api"] = FantailApi(app)
+    for scheme_name in ("playerToken", "terminalKey"):
+        api.spec.components.security_scheme(scheme_name, {"type": "http", "scheme": "bearer"})
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)

@@ -1,0 +1,37 @@
+"""Settings. Each is read from the environment variable of the same name in upper case."""
+
+import sys
+
+from pydantic import Field, ValidationError
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    database_url: str
+    redis_url: str
+    secret_key: str = Field(min_length=32)
+
+    database_pool_size: int = Field(default=10, ge=1)
+    rate_limit_storage_url: str | None = None
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    max_body_bytes: int = 64 * 1024
+    public_cache_seconds: float = Field(default=1, ge=0)
+    payment_gateway_class: str | None = None
+
+    session_lifetime_days: int = 30
+    automatic_prize_limit_cents: int = 1_000_00
+    claim_period_months: int = 12
+    default_weekly_limit_cents: int = 150_00
+    settlement_batch_size: int = Field(default=5_000, ge=1)
+
+    spend_rate_limit: str = "120/minute"
+    unknown_serial_rate_limit: str = "30/minute"
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with the name of each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit(f"Invalid environment. {'; '.join(problems)}")

@@ -1,0 +1,21 @@
+"""The production entry, for gunicorn (`wsgi:app`), Celery (`wsgi:celery`) and `flask`."""
+
+from werkzeug.utils import import_string
+
+from fantail.app import create_app
+from fantail.live_events import RedisEventPublisher
+from fantail.services import Services, SystemClock
+from fantail.settings import load_settings
+
+settings = load_settings()
+gateway_class = settings.payment_gateway_class
+
+app = create_app(
+    settings,
+    Services(
+        clock=SystemClock(),
+        event_publisher=RedisEventPublisher(settings.redis_url),
+        payment_gateway=import_string(gateway_class)() if gateway_class else None,
+    ),
+)
+celery = app.extensions["celery"]
