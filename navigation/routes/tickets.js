@@ -1,1 +1,7 @@
-export const ticketsRoutes = [];
+export const ticketsRoutes = [
+  {
+    name: 'TicketDetail',
+    path: 'tickets/:ticketId',
+    getComponent: () => require('../../screens/tickets/TicketDetailScreen').default,
+  },
+];

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useConcealedDraws } from '../../hooks/useConcealedDraws';
+import { useTickets } from '../../hooks/useTickets';
+import { PagedList, SkeletonTickets } from '../ui';
+import TicketListItem from './TicketListItem';
+
+const EMPTY_STATES = {
+  all: {
+    title: 'No tickets yet',
+    message: 'Tickets you buy in the app are kept here and checked for you after every draw.',
+  },
+  active: {
+    title: 'No active tickets',
+    message: 'Tickets with a draw still to come show here.',
+  },
+  settled: {
+    title: 'No finished tickets',
+    message: 'A ticket moves here after its last draw.',
+  },
+};
+
+/** @param {{ status?: 'active' | 'settled' }} props */
+export default function TicketList({ status }) {
+  const navigation = useNavigation();
+  const query = useTickets(status);
+  const { listConcealedDraws } = useConcealedDraws();
+  const openTicket = useCallback(
+    (ticket) => navigation.navigate('TicketDetail', { ticketId: ticket.id }),
+    [navigation],
+  );
+
+  return (
+    <PagedList
+      query={query}
+      renderItem={({ item }) => (
+        <TicketListItem
+          ticket={item}
+          isConcealed={listConcealedDraws(item).length > 0}
+          onPress={openTicket}
+        />
+      )}
+      skeleton={<SkeletonTickets count={3} />}
+      errorTitle="We couldn't load your tickets"
+      empty={{
+        icon: 'ticket-outline',
+        ...EMPTY_STATES[status ?? 'all'],
+        action: { label: 'Buy a ticket', onPress: () => navigation.navigate('ChooseGame') },
+      }}
+    />
+  );
+}
