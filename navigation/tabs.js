@@ -5,4 +5,9 @@
  */
 export const TAB_ROUTES = [
   { name: 'Home', path: '', getComponent: () => require('../screens/home/HomeScreen').default },
+  {
+    name: 'Tickets',
+    path: 'tickets',
+    getComponent: () => require('../screens/tickets/TicketsScreen').default,
+  },
 ];

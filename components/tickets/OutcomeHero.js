@@ -17,7 +17,11 @@ function Amount({ cents }) {
   const fontSize = Math.min(typography.display.fontSize, Math.floor(fittingSize));
 
   return (
-    <Text variant="display" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.22 }}>
+    <Text
+      variant="display"
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize * 1.22 }}
+    >
       {text}
     </Text>
   );

@@ -66,7 +66,9 @@ export default function TicketHero({ ticket, concealedDraws, onWatch, onReveal }
     );
   }
   if (concealedDraws.length > 0) {
-    return <ConcealedHero drawCount={concealedDraws.length} onWatch={onWatch} onReveal={onReveal} />;
+    return (
+      <ConcealedHero drawCount={concealedDraws.length} onWatch={onWatch} onReveal={onReveal} />
+    );
   }
   if (ticket.prizeCents > 0) {
     return (
@@ -77,7 +79,10 @@ export default function TicketHero({ ticket, concealedDraws, onWatch, onReveal }
         title={ticket.status === 'settled' ? 'This ticket won' : 'Won so far'}
         amountCents={ticket.prizeCents}
         message={describePayment(ticket)}
-        hasConfetti={isPrizeAboveStake(ticket.paidCents + ticket.claimInPersonCents, ticket.costCents)}
+        hasConfetti={isPrizeAboveStake(
+          ticket.paidCents + ticket.claimInPersonCents,
+          ticket.costCents,
+        )}
       />
     );
   }
