@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApiClient } from './api/client';
 import { createConnectivity } from './connectivity';
+import { deviceDatePicker } from './datePicker';
 import { deviceLocation } from './location';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -9,6 +10,7 @@ export function createDeviceServices({ apiUrl }) {
   return {
     api: createApiClient({ baseUrl: apiUrl }),
     connectivity: createConnectivity(apiUrl),
+    datePicker: deviceDatePicker,
     location: deviceLocation,
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,

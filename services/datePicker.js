@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useCallback } from 'react';
 import { Platform } from 'react-native';
 
 // The native pickers work in the device's time zone. Noon keeps the day through a clock change.
@@ -12,8 +13,13 @@ function formatLocalDate(date) {
   return utcDate.toISOString().slice(0, 10);
 }
 
-/** Every date is a string such as "1990-04-12". */
+/**
+ * Every date is a string such as "1990-04-12". `onChange` and `onDismiss` must be stable: Android
+ * resets its dialog to `value` whenever one of them changes.
+ */
 function NativeDatePicker({ label, value, minimumDate, maximumDate, onChange, onDismiss }) {
+  const reportDate = useCallback((_event, date) => onChange(formatLocalDate(date)), [onChange]);
+
   return (
     <DateTimePicker
       mode="date"
@@ -24,7 +30,7 @@ function NativeDatePicker({ label, value, minimumDate, maximumDate, onChange, on
       value={parseLocalDate(value)}
       minimumDate={parseLocalDate(minimumDate)}
       maximumDate={parseLocalDate(maximumDate)}
-      onValueChange={(_event, date) => onChange(formatLocalDate(date))}
+      onValueChange={reportDate}
       onDismiss={onDismiss}
     />
   );

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useId } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
-import { useId } from 'react';
 
 import { colors, gameColors, gradients, spacing } from '../../styles/theme';
 import { Button, Logo, OfflineNotice, Screen, Text } from '../ui';

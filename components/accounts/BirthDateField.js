@@ -22,7 +22,6 @@ export default function BirthDateField({ control, hint }) {
   const [draftDate, setDraftDate] = useState(null);
   const displayedDate = value ? formatDate(value) : 'Choose a date';
 
-  // Android reopens its dialog, at the initial date, whenever one of these callbacks changes.
   const closePicker = useCallback(() => setDraftDate(null), []);
   const confirmDate = useCallback(
     (date) => {

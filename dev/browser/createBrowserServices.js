@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApiClient } from '../../services/api/client';
 import { buildApiUrl } from '../apiUrl';
 import { browserConnectivity } from './connectivity';
+import { browserDatePicker } from './datePicker';
 import { browserLocation } from './location';
 import { browserTokenStorage } from './tokenStorage';
 
@@ -11,6 +12,7 @@ export function createBrowserServices() {
   return {
     api: createApiClient({ baseUrl: apiUrl }),
     connectivity: browserConnectivity,
+    datePicker: browserDatePicker,
     location: browserLocation,
     storage: AsyncStorage,
     tokenStorage: browserTokenStorage,

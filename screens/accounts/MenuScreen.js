@@ -72,7 +72,11 @@ export default function MenuScreen({ navigation }) {
 
   return (
     <Screen header={<AppHeader />}>
-      {isSignedIn ? <PlayerSummary onPress={() => navigation.navigate('Profile')} /> : <GuestCard />}
+      {isSignedIn ? (
+        <PlayerSummary onPress={() => navigation.navigate('Profile')} />
+      ) : (
+        <GuestCard />
+      )}
       <VerificationBanner />
       {SECTIONS.map((section) => (
         <MenuSection key={section.title} {...section} />

@@ -1,4 +1,5 @@
 import { createApiClient } from '../../services/api/client';
+import { deviceDatePicker } from '../../services/datePicker';
 import { API_URL } from './fakeApi';
 
 export const TEST_SESSION = { token: 'token-1', playerId: 'player-1' };
@@ -58,6 +59,7 @@ export function createFakeServices({ fakeApi, isSignedIn, isOnline }) {
   return {
     api: createApiClient({ baseUrl: API_URL, fetch: fakeApi.fetch }),
     connectivity: createFakeConnectivity(isOnline),
+    datePicker: deviceDatePicker,
     location: createFakeLocation(),
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(isSignedIn ? TEST_SESSION : null),
