@@ -10,4 +10,9 @@ export const TAB_ROUTES = [
     path: 'tickets',
     getComponent: () => require('../screens/tickets/TicketsScreen').default,
   },
+  {
+    name: 'Menu',
+    path: 'menu',
+    getComponent: () => require('../screens/accounts/MenuScreen').default,
+  },
 ];

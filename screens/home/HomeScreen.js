@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import VerificationBanner from '../../components/accounts/VerificationBanner';
 import GameRows from '../../components/home/GameRows';
 import JackpotCard from '../../components/home/JackpotCard';
 import LatestNumbersCard from '../../components/home/LatestNumbersCard';
@@ -35,6 +36,7 @@ export default function HomeScreen({ navigation }) {
   return (
     <Screen header={<AppHeader />} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <StaleDataNotice query={gamesQuery} />
+      <VerificationBanner />
       {games ? (
         <>
           <JackpotCard
