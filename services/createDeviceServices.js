@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApiClient } from './api/client';
 import { createConnectivity } from './connectivity';
 import { deviceDatePicker } from './datePicker';
+import { createLiveEvents } from './liveEvents';
 import { deviceLocation } from './location';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -11,6 +12,7 @@ export function createDeviceServices({ apiUrl }) {
     api: createApiClient({ baseUrl: apiUrl }),
     connectivity: createConnectivity(apiUrl),
     datePicker: deviceDatePicker,
+    liveEvents: createLiveEvents(apiUrl),
     location: deviceLocation,
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,

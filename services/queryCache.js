@@ -28,7 +28,7 @@ export function createQueryClient() {
     defaultOptions: {
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: true,
+        refetchOnReconnect: 'always',
         retry: false,
         staleTime: 30 * SECOND_MS,
         // A gcTime of MAX_CACHE_AGE_MS would overflow setTimeout and collect immediately.

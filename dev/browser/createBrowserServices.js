@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApiClient } from '../../services/api/client';
+import { createLiveEvents } from '../../services/liveEvents';
 import { buildApiUrl } from '../apiUrl';
 import { browserConnectivity } from './connectivity';
 import { browserDatePicker } from './datePicker';
@@ -13,6 +14,7 @@ export function createBrowserServices() {
     api: createApiClient({ baseUrl: apiUrl }),
     connectivity: browserConnectivity,
     datePicker: browserDatePicker,
+    liveEvents: createLiveEvents(apiUrl),
     location: browserLocation,
     storage: AsyncStorage,
     tokenStorage: browserTokenStorage,

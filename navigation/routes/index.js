@@ -1,6 +1,7 @@
 import { accountsRoutes } from './accounts';
 import { favouritesRoutes } from './favourites';
 import { instantRoutes } from './instant';
+import { locationRoutes } from './location';
 import { notificationsRoutes } from './notifications';
 import { playRoutes } from './play';
 import { resultsRoutes } from './results';
@@ -25,6 +26,7 @@ export const STACK_ROUTES = [
   ...accountsRoutes,
   ...favouritesRoutes,
   ...instantRoutes,
+  ...locationRoutes,
   ...notificationsRoutes,
   ...playRoutes,
   ...resultsRoutes,

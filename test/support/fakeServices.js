@@ -38,6 +38,20 @@ function createFakeConnectivity(isOnline) {
   };
 }
 
+/** `connection` holds the token and the callbacks of the open connection, or null. */
+function createFakeLiveEvents() {
+  const liveEvents = {
+    connection: null,
+    connect(connection) {
+      liveEvents.connection = connection;
+      return () => {
+        liveEvents.connection = null;
+      };
+    },
+  };
+  return liveEvents;
+}
+
 /** Returns a location adapter with permission and a fix in Wellington. */
 export function createFakeLocation(overrides) {
   return {
@@ -60,6 +74,7 @@ export function createFakeServices({ fakeApi, isSignedIn, isOnline }) {
     api: createApiClient({ baseUrl: API_URL, fetch: fakeApi.fetch }),
     connectivity: createFakeConnectivity(isOnline),
     datePicker: deviceDatePicker,
+    liveEvents: createFakeLiveEvents(),
     location: createFakeLocation(),
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(isSignedIn ? TEST_SESSION : null),

@@ -2,6 +2,7 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { useServerClock } from '../../state/serverClock';
 import { endSession } from '../../state/session';
+import { useSpending } from '../../state/spending';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -14,6 +15,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+// App loads the icon font before the first render; otherwise each icon loads it and re-renders.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 // FlashList renders no rows until it has measured itself, and its own jestSetup is broken in 2.0.2.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -38,5 +41,6 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 beforeEach(() => {
   endSession();
   useServerClock.setState({ offsetMs: 0 });
+  useSpending.setState(useSpending.getInitialState());
   onlineManager.setOnline(true);
 });
