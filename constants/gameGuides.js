@@ -9,7 +9,7 @@ export const GAME_GUIDES = {
     ],
   },
   order: {
-    summary: 'Pick 4 numbers in the order they’re drawn',
+    summary: 'Pick 4 numbers in drawn order',
     steps: [
       'Pick 4 numbers from 1 to 40, in order.',
       'The result is the first 4 balls of the Big Six draw.',

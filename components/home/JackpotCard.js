@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.md,
   },
   countdown: { fontSize: 18, lineHeight: 25 },
-  play: { paddingHorizontal: spacing.xl },
+  play: { flexGrow: 1, maxWidth: 120 },
 });

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { useQuickPick } from '../../hooks/useQuickPick';
-import { MAX_LINE_COUNT } from '../../utils/lineDrafts';
-import { ListCard, ListRow } from '../ui';
+import { ListCard } from '../ui';
 import LineActions from './LineActions';
 import LinePicker from './LinePicker';
 import LineTabs from './LineTabs';
@@ -13,15 +12,15 @@ import UnfinishedLinesNotice from './UnfinishedLinesNotice';
 
 /**
  * The inline form of the editor; `editor.rules` must be loaded. `action` holds the props of a Button
- * beside Quick pick, and `children` are rows for the options card.
+ * beside Quick pick.
  */
-export default function LineEditor({ editor, action, children }) {
+export default function LineEditor({ editor, action }) {
   const quickPick = useQuickPick(editor);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
-      <LineTabs editor={editor} />
+      <LineTabs editor={editor} onAddSeveral={() => setIsSheetVisible(true)} />
       <LineActions editor={editor} quickPick={quickPick} action={action} />
       {!isSheetVisible && <QuickPickError quickPick={quickPick} />}
       {quickPick.hasSpots && (
@@ -29,22 +28,13 @@ export default function LineEditor({ editor, action, children }) {
           <SpotsRow rules={editor.rules} quickPick={quickPick} />
         </ListCard>
       )}
-      <LinePicker editor={editor} />
+      <LinePicker editor={editor} hasBonusSwitch={editor.game === 'main'} />
       <UnfinishedLinesNotice
         editor={editor}
         quickPick={quickPick}
         ignoredDraft={editor.activeDraft}
       />
-      <ListCard>
-        {children}
-        {editor.startedLineCount < MAX_LINE_COUNT && (
-          <ListRow
-            title="Quick pick several lines"
-            subtitle={`Up to ${MAX_LINE_COUNT} on a ticket`}
-            onPress={() => setIsSheetVisible(true)}
-          />
-        )}
-      </ListCard>
+
       <QuickPickSheet
         visible={isSheetVisible}
         editor={editor}

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { gameColors, spacing } from '../../styles/theme';
 import { playHaptic } from '../../utils/haptics';
@@ -8,6 +8,7 @@ import { formatJackpot } from '../../utils/money';
 import { findTopPrizeCents } from '../../utils/prizeTables';
 import { formatCount } from '../../utils/text';
 import { Card, Divider, Text } from '../ui';
+import BonusSwitchRow from './BonusSwitchRow';
 import DigitPad from './DigitPad';
 import LineSlots from './LineSlots';
 import NumberGrid from './NumberGrid';
@@ -26,7 +27,7 @@ function describeProgress(draft, rules, withBonus) {
 }
 
 /** The slots and the number grid or keypad for the active line of `editor`. */
-export default function LinePicker({ editor }) {
+export default function LinePicker({ editor, hasBonusSwitch = false }) {
   const { rules, bonusRules, activeDraft, withBonus, dispatch } = editor;
 
   const pickNumber = useCallback(
@@ -61,12 +62,20 @@ export default function LinePicker({ editor }) {
           onPick={pickNumber}
         />
       )}
+      {(withBonus || hasBonusSwitch) && <Divider style={styles.divider} />}
+      {hasBonusSwitch && (
+        <View style={styles.bonusSwitch}>
+          <BonusSwitchRow editor={editor} showJackpot />
+        </View>
+      )}
       {withBonus && (
         <>
-          <Divider style={styles.divider} />
-          <Text variant="overline" color={gameColors.bonus} align="center">
-            Bonus Ball
-          </Text>
+          {' '}
+          {!hasBonusSwitch && (
+            <Text variant="overline" color={gameColors.bonus} align="center">
+              Bonus Ball
+            </Text>
+          )}
           <NumberGrid
             rules={bonusRules}
             label="Bonus Ball"
@@ -82,5 +91,6 @@ export default function LinePicker({ editor }) {
 
 const styles = StyleSheet.create({
   card: { gap: 6, padding: spacing.sm, paddingTop: spacing.md },
+  bonusSwitch: { marginHorizontal: spacing.sm, marginVertical: -spacing.sm },
   divider: { marginHorizontal: spacing.xs, marginVertical: 2 },
 });

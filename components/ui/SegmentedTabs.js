@@ -4,6 +4,9 @@ import { colors, radii, sizes, spacing } from '../../styles/theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// More tabs than this take the width of their labels, so that they fit a small phone.
+const MAX_EQUAL_WIDTH_COUNT = 3;
+
 export default function SegmentedTabs({ label, options, value, onChange, style }) {
   return (
     <View role="tablist" aria-label={label} style={[styles.tabs, style]}>
@@ -16,7 +19,11 @@ export default function SegmentedTabs({ label, options, value, onChange, style }
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[
+              styles.tab,
+              options.length <= MAX_EQUAL_WIDTH_COUNT && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="small"
@@ -51,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.chip,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.primary },
 });

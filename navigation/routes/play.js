@@ -12,4 +12,5 @@ export const playRoutes = [
     stringify: { lines: () => '' },
     getComponent: () => require('../../screens/play/BuyScreen').default,
   },
+  { name: 'Confirm', getComponent: () => require('../../screens/play/ConfirmScreen').default },
 ];

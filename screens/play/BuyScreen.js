@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { BonusSwitchRow, LineEditor } from '../../components/lines';
+import { LineEditor } from '../../components/lines';
 import CostBar from '../../components/play/CostBar';
 import HowToPlaySheet from '../../components/play/HowToPlaySheet';
 import {
   ConfirmDialog,
   IconButton,
+  ListCard,
   ListRow,
   Notice,
   OfflineNotice,
@@ -106,8 +107,8 @@ export default function BuyScreen({ navigation, route }) {
           icon: 'heart-outline',
           onPress: () => setOpenSheet('favourites'),
         }}
-      >
-        {game === 'main' && <BonusSwitchRow editor={editor} showJackpot />}
+      />
+      <ListCard>
         <ListRow
           title="Draws"
           subtitle={rules.nextDraw && `From ${formatDay(rules.nextDraw.drawAt)}`}
@@ -125,7 +126,7 @@ export default function BuyScreen({ navigation, route }) {
           subtitle="Play these numbers again later"
           onPress={() => requireValidLines(saveFavourite)}
         />
-      </LineEditor>
+      </ListCard>
       <HowToPlaySheet
         visible={openSheet === 'howToPlay'}
         rules={rules}
