@@ -2,12 +2,14 @@
 
 from werkzeug.utils import import_string
 
+from fantail.api.request_logging import configure_json_logging
 from fantail.app import create_app
 from fantail.live_events import RedisEventPublisher
 from fantail.services import Services, SystemClock
 from fantail.settings import load_settings
 
 settings = load_settings()
+configure_json_logging(settings.log_level)
 gateway_class = settings.payment_gateway_class
 
 app = create_app(

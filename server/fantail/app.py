@@ -12,6 +12,7 @@ from fantail.api.caching import configure_public_cache
 from fantail.api.error_handlers import register_error_handlers
 from fantail.api.json import OrjsonProvider
 from fantail.api.rate_limits import configure_rate_limits
+from fantail.api.request_logging import register_request_logging
 from fantail.api.schemas import ErrorSchema
 from fantail.api.sockets import configure_sockets
 from fantail.database import configure_database
@@ -52,6 +53,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     app.extensions["settings"] = settings
     app.extensions["services"] = services
 
+    register_request_logging(app)
     configure_database(app, settings)
     configure_rate_limits(app, settings)
     configure_public_cache(app, settings)

@@ -1,6 +1,7 @@
 """Settings. Each is read from the environment variable of the same name in upper case."""
 
 import sys
+from typing import Literal
 
 from pydantic import Field, ValidationError
 from pydantic_settings import BaseSettings
@@ -13,6 +14,7 @@ class Settings(BaseSettings):
 
     database_pool_size: int = Field(default=10, ge=1)
     rate_limit_storage_url: str | None = None
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     trusted_proxy_count: int = Field(default=0, ge=0)
     max_body_bytes: int = 64 * 1024
     public_cache_seconds: float = Field(default=1, ge=0)
