@@ -1,0 +1,5 @@
+/** A browser cannot change the display's brightness. */
+export const browserDisplay = {
+  brighten: async () => {},
+  restore: async () => {},
+};
