@@ -53,7 +53,7 @@ export function useSaveFavourite() {
   return useMutation({
     mutationFn: ({ id, ...body }) =>
       id
-        ? api.PUT('/favourites/{id}', { params: { path: { id } }, body })
+        ? api.PUT('/favourites/{favourite_id}', { params: { path: { favourite_id: id } }, body })
         : api.POST('/favourites', { body }),
     onSuccess: storeFavourite,
   });
@@ -63,7 +63,7 @@ export function useDeleteFavourite() {
   const { api } = useServices();
   const { removeFavourite } = useFavouritesCache();
   return useMutation({
-    mutationFn: (id) => api.DELETE('/favourites/{id}', { params: { path: { id } } }),
+    mutationFn: (id) => api.DELETE('/favourites/{favourite_id}', { params: { path: { favourite_id: id } } }),
     onSuccess: (_response, id) => removeFavourite(id),
   });
 }
@@ -72,7 +72,7 @@ export function useRestoreFavourite() {
   const { api } = useServices();
   const { storeFavourite } = useFavouritesCache();
   return useMutation({
-    mutationFn: (id) => api.POST('/favourites/{id}/restore', { params: { path: { id } } }),
+    mutationFn: (id) => api.POST('/favourites/{favourite_id}/restore', { params: { path: { favourite_id: id } } }),
     onSuccess: storeFavourite,
   });
 }

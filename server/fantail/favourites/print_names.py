@@ -8,6 +8,8 @@ import unicodedata
 
 import regex
 
+from fantail.errors import ServiceError
+
 MAX_PRINT_NAME_LENGTH = 20
 
 PLAIN_REPLACEMENTS = (
@@ -33,13 +35,9 @@ EMOJI_OR_INVISIBLE = regex.compile(
 )
 
 
-class PrintNameError(ValueError):
-    """A print name that a ticket cannot carry. `code` is the API's error code."""
-
+class PrintNameError(ServiceError):
     def __init__(self, code: str, message: str, details: dict[str, object]) -> None:
-        super().__init__(message)
-        self.code = code
-        self.details = details
+        super().__init__(422, code, message, details)
 
 
 def normalise_print_name(text: str | None) -> str | None:

@@ -11,6 +11,8 @@ import re
 import zlib
 from typing import NamedTuple
 
+from fantail.errors import ServiceError
+from fantail.favourites.print_names import PrintNameError
 from fantail.favourites.selection import Selection, build_selection
 from fantail.games.lines import Line
 from fantail.games.rules import GameCode
@@ -46,12 +48,9 @@ LINE_LAYOUTS = (
 )
 
 
-class StoreCodeError(ValueError):
-    """Text that does not decode to a selection. `code` is the API's error code."""
-
+class StoreCodeError(ServiceError):
     def __init__(self, code: str, message: str) -> None:
-        super().__init__(message)
-        self.code = code
+        super().__init__(422, code, message)
 
 
 def encode_store_code(selection: Selection) -> str:
@@ -82,7 +81,7 @@ def decode_store_code(text: str) -> Selection:
         )
     try:
         return _unpack_selection(_decode_base32(match["payload"]))
-    except ValueError as error:
+    except (ValueError, PrintNameError) as error:
         raise StoreCodeError(
             "store_code_invalid", f"storeCode does not hold a valid selection: {error}"
         ) from error

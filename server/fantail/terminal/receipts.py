@@ -9,6 +9,7 @@ from fantail.favourites.selection import Selection
 from fantail.games.lines import Line
 from fantail.games.rules import GAME_RULES, GameCode
 from fantail.games.schedule import NEW_ZEALAND
+from fantail.money import format_cents
 from fantail.terminal.receipt_page import ReceiptPage
 
 FOOTER_FONT_SIZE = 11
@@ -36,7 +37,7 @@ def render_receipt(receipt: Receipt) -> str:
     selection = receipt.selection
     page = ReceiptPage()
     page.add_logo()
-    page.add_text(format_game_name(selection).upper(), is_bold=True)
+    page.add_text(format_game_name(selection.game, selection.with_bonus).upper(), is_bold=True)
     if receipt.is_cancelled:
         page.add_heading("CANCELLED")
     page.add_divider()
@@ -54,7 +55,7 @@ def render_receipt(receipt: Receipt) -> str:
     page.add_divider()
 
     _add_draws(page, receipt)
-    page.add_row("TOTAL", f"${receipt.cost_cents / 100:,.2f}", is_bold=True)
+    page.add_row("TOTAL", format_cents(receipt.cost_cents), is_bold=True)
     page.add_divider()
 
     page.add_qr_code(receipt.serial)
@@ -67,9 +68,9 @@ def render_receipt(receipt: Receipt) -> str:
     return page.to_svg()
 
 
-def format_game_name(selection: Selection) -> str:
-    name = GAME_RULES[selection.game].name
-    return f"{name} + {GAME_RULES[GameCode.BONUS].name}" if selection.with_bonus else name
+def format_game_name(game: GameCode, with_bonus: bool) -> str:
+    name = GAME_RULES[game].name
+    return f"{name} + {GAME_RULES[GameCode.BONUS].name}" if with_bonus else name
 
 
 def _add_draws(page: ReceiptPage, receipt: Receipt) -> None:
