@@ -63,7 +63,8 @@ export function useDeleteFavourite() {
   const { api } = useServices();
   const { removeFavourite } = useFavouritesCache();
   return useMutation({
-    mutationFn: (id) => api.DELETE('/favourites/{favourite_id}', { params: { path: { favourite_id: id } } }),
+    mutationFn: (id) =>
+      api.DELETE('/favourites/{favourite_id}', { params: { path: { favourite_id: id } } }),
     onSuccess: (_response, id) => removeFavourite(id),
   });
 }
@@ -72,7 +73,8 @@ export function useRestoreFavourite() {
   const { api } = useServices();
   const { storeFavourite } = useFavouritesCache();
   return useMutation({
-    mutationFn: (id) => api.POST('/favourites/{favourite_id}/restore', { params: { path: { favourite_id: id } } }),
+    mutationFn: (id) =>
+      api.POST('/favourites/{favourite_id}/restore', { params: { path: { favourite_id: id } } }),
     onSuccess: storeFavourite,
   });
 }

@@ -1,4 +1,5 @@
 import SpendDialogHost from '../components/spending/SpendDialogHost';
+import { useFavourites } from '../hooks/useFavourites';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useSignInRedirect } from '../hooks/useSignInRedirect';
 
@@ -6,5 +7,7 @@ import { useSignInRedirect } from '../hooks/useSignInRedirect';
 export default function AppEffects() {
   useSignInRedirect();
   useLiveUpdates();
+  // Caches the store codes before the player needs one in a store with no signal.
+  useFavourites();
   return <SpendDialogHost />;
 }

@@ -11,6 +11,11 @@ export const TAB_ROUTES = [
     getComponent: () => require('../screens/tickets/TicketsScreen').default,
   },
   {
+    name: 'Favourites',
+    path: 'favourites',
+    getComponent: () => require('../screens/favourites/FavouritesScreen').default,
+  },
+  {
     name: 'Menu',
     path: 'menu',
     getComponent: () => require('../screens/accounts/MenuScreen').default,

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApiClient } from './api/client';
 import { createConnectivity } from './connectivity';
+import { createDisplay } from './display';
+import { deviceImageSharing } from './imageSharing';
 import { deviceDatePicker } from './datePicker';
 import { createLiveEvents } from './liveEvents';
 import { deviceLocation } from './location';
@@ -13,6 +15,8 @@ export function createDeviceServices({ apiUrl }) {
     connectivity: createConnectivity(apiUrl),
     datePicker: deviceDatePicker,
     liveEvents: createLiveEvents(apiUrl),
+    display: createDisplay(),
+    imageSharing: deviceImageSharing,
     location: deviceLocation,
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,

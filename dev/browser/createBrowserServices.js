@@ -3,6 +3,8 @@ import { createApiClient } from '../../services/api/client';
 import { createLiveEvents } from '../../services/liveEvents';
 import { buildApiUrl } from '../apiUrl';
 import { browserConnectivity } from './connectivity';
+import { browserDisplay } from './display';
+import { browserImageSharing } from './imageSharing';
 import { browserDatePicker } from './datePicker';
 import { browserLocation } from './location';
 import { browserTokenStorage } from './tokenStorage';
@@ -15,6 +17,8 @@ export function createBrowserServices() {
     connectivity: browserConnectivity,
     datePicker: browserDatePicker,
     liveEvents: createLiveEvents(apiUrl),
+    display: browserDisplay,
+    imageSharing: browserImageSharing,
     location: browserLocation,
     storage: AsyncStorage,
     tokenStorage: browserTokenStorage,

@@ -5,6 +5,7 @@ from flask_cors import CORS
 
 from dev import routes
 from dev.settings import load_dev_settings
+from dev.simulator import routes as simulator_routes
 from fantail.app import create_app
 from fantail.live_events import RedisEventPublisher
 from fantail.services import Clock, Services
@@ -22,6 +23,7 @@ def create_dev_app(clock: Clock) -> Flask:
         ),
     )
     app.register_blueprint(routes.blueprint)
+    app.register_blueprint(simulator_routes.blueprint)
     # The browser preview is served from another port.
     CORS(app, expose_headers=["Date"], max_age=3600)
     return app

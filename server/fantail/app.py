@@ -17,11 +17,13 @@ from fantail.api.schemas import ErrorSchema
 from fantail.api.sockets import configure_sockets
 from fantail.database import configure_database
 from fantail.draws import routes as draw_routes
+from fantail.favourites import routes as favourite_routes
 from fantail.idempotency import routes as idempotency_routes
 from fantail.location import routes as location_routes
 from fantail.scheduler import configure_celery
 from fantail.services import Services
 from fantail.settings import Settings
+from fantail.terminal import cli as terminal_cli
 from fantail.terminal import routes as terminal_routes
 from fantail.tickets import routes as ticket_routes
 from fantail.tickets import scan_routes
@@ -31,6 +33,7 @@ BLUEPRINTS = (
     health.blueprint,
     account_routes.blueprint,
     draw_routes.blueprint,
+    favourite_routes.blueprint,
     idempotency_routes.blueprint,
     location_routes.blueprint,
     scan_routes.blueprint,
@@ -39,7 +42,7 @@ BLUEPRINTS = (
     wallet_routes.blueprint,
 )
 
-COMMAND_GROUPS: tuple[AppGroup, ...] = ()
+COMMAND_GROUPS: tuple[AppGroup, ...] = (terminal_cli.commands,)
 
 
 class FantailApi(Api):

@@ -75,6 +75,8 @@ export function createFakeServices({ fakeApi, isSignedIn, isOnline }) {
     connectivity: createFakeConnectivity(isOnline),
     datePicker: deviceDatePicker,
     liveEvents: createFakeLiveEvents(),
+    display: { brighten: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
+    imageSharing: { shareView: jest.fn(async () => {}) },
     location: createFakeLocation(),
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(isSignedIn ? TEST_SESSION : null),

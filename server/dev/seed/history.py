@@ -5,7 +5,7 @@ from itertools import takewhile
 
 from dev.draws import run_draw
 from dev.players import add_funds, create_player
-from dev.seed import tickets
+from dev.seed import favourites, tickets
 from dev.seed.context import SeedContext
 from dev.settings import load_dev_accounts
 from fantail.database import get_session
@@ -45,10 +45,14 @@ def seed_history(clock: FakeClock) -> None:
     context.advance_to(latest_close - timedelta(hours=30))
     find_draw_on_sale(GameCode.BONUS).jackpot_cents = 16_000_000_00
     tickets.buy_for_latest_draw(context)
+    ticket_to_claim = favourites.sell_ticket_to_claim(context)
     context.hold_draw(GameCode.MAIN, tickets.LATEST_MAIN_RESULT)
 
     context.advance_to(now)
     tickets.buy_for_next_draw(context)
+    favourites.claim_ticket(context, ticket_to_claim)
+    favourites.sell_cancelled_ticket(context)
+    favourites.create_favourites(context)
     get_session().commit()
 
 

@@ -5,12 +5,12 @@ from typing import Any
 from flask import Blueprint, Response, send_file
 from sqlalchemy import select
 
-from dev.seed.context import FAMILY_LINES
 from dev.settings import SERVER_DIRECTORY, load_dev_accounts
 from fantail.database import get_session
 from fantail.errors import NotFoundError, ServiceError
 from fantail.favourites.selection import build_selection
 from fantail.favourites.store_codes import encode_store_code
+from fantail.games.lines import Line
 from fantail.games.rules import GameCode
 from fantail.terminal.keys import find_terminal
 from fantail.terminal.receipts import format_game_name
@@ -20,7 +20,8 @@ from fantail.tickets.results import TicketResult, load_ticket_results
 from fantail.tickets.scan import find_scan_outcome
 
 MAX_LISTED_TICKET_COUNT = 40
-SAMPLE_SELECTION = build_selection(GameCode.MAIN, FAMILY_LINES, True, "Nan's Whānau")
+SAMPLE_LINES = (Line((2, 7, 16, 21, 30, 34), 5), Line((4, 11, 13, 24, 29, 39), 8))
+SAMPLE_SELECTION = build_selection(GameCode.MAIN, SAMPLE_LINES, True, "Koro's Rōpū")
 
 # The app's npm packages supply the barcode reader and the font, so the page needs no internet.
 PACKAGE_DIRECTORY = SERVER_DIRECTORY.parent / "node_modules"

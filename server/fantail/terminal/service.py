@@ -8,21 +8,21 @@ from sqlalchemy import select
 from fantail.database import get_session
 from fantail.draws.models import UNCLOSED_STATUSES, Draw
 from fantail.draws.queries import find_draw_on_sale, get_draw
+from fantail.draws.sales import lock_draws_for_sale
 from fantail.errors import ServiceError
 from fantail.favourites.selection import Selection
 from fantail.games.lines import Line
 from fantail.games.pricing import calculate_ticket_cost
 from fantail.games.rules import GameCode
 from fantail.games.schedule import calculate_claim_deadline
-from fantail.services import get_current_time, get_settings
-from fantail.terminal.receipts import Receipt, format_game_name
-from fantail.tickets.scan import get_paper_ticket
-from fantail.draws.sales import lock_draws_for_sale
 from fantail.idempotency.models import KeyOwner, Operation
 from fantail.idempotency.service import reserve_key
+from fantail.services import get_current_time, get_settings
 from fantail.terminal.models import Terminal
+from fantail.terminal.receipts import Receipt, format_game_name
 from fantail.tickets.models import Ticket
 from fantail.tickets.orders import Order, insert_ticket
+from fantail.tickets.scan import get_paper_ticket
 
 VALIDATION_CODE_LENGTH = 8
 

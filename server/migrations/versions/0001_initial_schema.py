@@ -167,6 +167,35 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "favourites",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("player_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "game",
+            sa.Enum(
+                "main",
+                "bonus",
+                "order",
+                "keno",
+                "target",
+                name="gamecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lines", sa.LargeBinary(), nullable=False),
+        sa.Column("with_bonus", sa.Boolean(), nullable=False),
+        sa.Column("print_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_favourites_player_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_favourites")),
+    )
+    op.create_index(op.f("ix_favourites_player_id"), "favourites", ["player_id"], unique=False)
+    op.create_table(
         "player_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("player_id", sa.BigInteger(), nullable=False),
@@ -368,6 +397,22 @@ def upgrade() -> None:
         postgresql_where=sa.text("idempotency_key IS NOT NULL"),
     )
     op.create_table(
+        "claims",
+        sa.Column("terminal_id", sa.BigInteger(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("ticket_id", sa.BigInteger(), nullable=False),
+        sa.Column("draw_ids", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("paid_cents", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("paid_cents > 0", name=op.f("ck_claims_paid_positive")),
+        sa.ForeignKeyConstraint(
+            ["terminal_id"], ["terminals.id"], name=op.f("fk_claims_terminal_id")
+        ),
+        sa.ForeignKeyConstraint(["ticket_id"], ["tickets.id"], name=op.f("fk_claims_ticket_id")),
+        sa.PrimaryKeyConstraint("terminal_id", "idempotency_key", name=op.f("pk_claims")),
+    )
+    op.create_index(op.f("ix_claims_ticket_id"), "claims", ["ticket_id"], unique=False)
+    op.create_table(
         "prizes",
         sa.Column("ticket_id", sa.BigInteger(), nullable=False),
         sa.Column("draw_id", sa.Text(), nullable=False),
@@ -395,6 +440,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("in_person AND paid_at IS NULL"),
     )
     op.drop_table("prizes")
+    op.drop_index(op.f("ix_claims_ticket_id"), table_name="claims")
+    op.drop_table("claims")
     op.drop_index(
         op.f("ix_transactions_player_id_idempotency_key"),
         table_name="transactions",
@@ -426,6 +473,8 @@ def downgrade() -> None:
     op.drop_table("result_entries")
     op.drop_index(op.f("ix_player_sessions_player_id"), table_name="player_sessions")
     op.drop_table("player_sessions")
+    op.drop_index(op.f("ix_favourites_player_id"), table_name="favourites")
+    op.drop_table("favourites")
     op.drop_index(op.f("ix_winning_lines_draw_id_batch_index"), table_name="winning_lines")
     op.drop_table("winning_lines")
     op.drop_table("stores")
