@@ -1,17 +1,17 @@
 // Adds the settings that differ between operators to app.json. See docs/phone.md.
 
-function validateReleaseSettings({ apiUrl, mapsApiKey }) {
-  if (!/^https:\/\/\S*[^/\s]$/.test(apiUrl ?? '')) {
+function validateReleaseSettings(environment) {
+  if (!/^https:\/\/\S*[^/\s]$/.test(environment.EXPO_PUBLIC_API_URL ?? '')) {
     throw new Error('A release needs EXPO_PUBLIC_API_URL: an https URL with no trailing slash.');
   }
   // Android's map view crashes without a key.
-  if (!mapsApiKey) throw new Error('A release needs GOOGLE_MAPS_API_KEY.');
+  if (!environment.GOOGLE_MAPS_API_KEY) throw new Error('A release needs GOOGLE_MAPS_API_KEY.');
 }
 
 module.exports = ({ config }) => {
   const mapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   if (process.env.NODE_ENV === 'production' || process.env.EAS_BUILD) {
-    validateReleaseSettings({ apiUrl: process.env.EXPO_PUBLIC_API_URL, mapsApiKey });
+    validateReleaseSettings(process.env);
   }
 
   return {
