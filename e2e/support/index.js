@@ -2,3 +2,4 @@ export { expect } from '@playwright/test';
 export * from './device';
 export * from './fixtures';
 export * from './server';
+export * from './purchase';
