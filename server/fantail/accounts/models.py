@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fantail.database import Base, PrimaryKey
@@ -14,23 +14,55 @@ class PlayerStatus(StrEnum):
     CLOSED = "closed"
 
 
+class IdentityStatus(StrEnum):
+    REQUIRED = "required"
+    IN_REVIEW = "inReview"
+    REJECTED = "rejected"
+    VERIFIED = "verified"
+
+
+class RejectionReason(StrEnum):
+    UNREADABLE = "unreadable"
+    EXPIRED = "expired"
+    MISMATCH = "mismatch"
+    UNSUPPORTED = "unsupported"
+
+
 class Player(Base):
     __tablename__ = "players"
-    __table_args__ = (CheckConstraint("weekly_limit_cents >= 0", name="weekly_limit"),)
+    __table_args__ = (
+        CheckConstraint("weekly_limit_cents >= 0", name="weekly_limit"),
+        # A closed account keeps its email, which a new account may then use.
+        Index(None, "email", unique=True, postgresql_where=text("closed_at IS NULL")),
+        Index("ix_players_closed_email", "email", postgresql_where=text("closed_at IS NOT NULL")),
+    )
 
     id: Mapped[PrimaryKey]
-    email: Mapped[str] = mapped_column(unique=True)
+    email: Mapped[str]
     password_hash: Mapped[str]
     name: Mapped[str]
     dob: Mapped[date]
     mobile: Mapped[str]
     verified: Mapped[bool] = mapped_column(default=False)
+    identity_document_name: Mapped[str | None]
+    identity_submitted_at: Mapped[datetime | None]
+    identity_rejection_reason: Mapped[RejectionReason | None]
     weekly_limit_cents: Mapped[int]
     pending_weekly_limit_cents: Mapped[int | None]
     pending_weekly_limit_at: Mapped[datetime | None]
     self_excluded_until: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+    @property
+    def identity_status(self) -> IdentityStatus:
+        if self.verified:
+            return IdentityStatus.VERIFIED
+        if self.identity_document_name is not None:
+            return IdentityStatus.IN_REVIEW
+        if self.identity_rejection_reason is not None:
+            return IdentityStatus.REJECTED
+        return IdentityStatus.REQUIRED
 
     def get_status(self, now: datetime) -> PlayerStatus:
         if self.closed_at is not None:
@@ -55,4 +87,15 @@ class PlayerSession(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     player_id: Mapped[int] = mapped_column(ForeignKey("players.id"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class PasswordReset(Base):
+    """A player's one outstanding reset code."""
+
+    __tablename__ = "password_resets"
+
+    player_id: Mapped[int] = mapped_column(ForeignKey("players.id"), primary_key=True)
+    code_digest: Mapped[str]
+    failed_attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
