@@ -3,7 +3,7 @@
 from flask import Flask
 from flask_cors import CORS
 
-from dev import routes
+from dev import identity_routes, routes
 from dev.settings import load_dev_settings
 from dev.simulator import routes as simulator_routes
 from fantail.app import create_app
@@ -23,6 +23,7 @@ def create_dev_app(clock: Clock) -> Flask:
         ),
     )
     app.register_blueprint(routes.blueprint)
+    app.register_blueprint(identity_routes.blueprint)
     app.register_blueprint(simulator_routes.blueprint)
     # The browser preview is served from another port.
     CORS(app, expose_headers=["Date"], max_age=3600)

@@ -3,12 +3,13 @@
 from datetime import date
 from functools import cache
 
+from fantail.accounts.hashing import hash_password
 from fantail.accounts.models import Player
-from fantail.accounts.service import password_hasher, register_player
+from fantail.accounts.service import register_player
 from fantail.wallet.models import TransactionType
 from fantail.wallet.service import post_transaction
 
-_hash_password = cache(password_hasher.hash)
+_hash_password = cache(hash_password)
 
 
 def create_player(

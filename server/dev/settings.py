@@ -16,6 +16,8 @@ DEFAULTS: dict[str, Any] = {
     "secret_key": "fantail-dev-secret-key-not-for-production",
     "rate_limit_storage_url": "memory://",
     "public_cache_seconds": 0,
+    "mail_default_sender": "Fantail <no-reply@fantail.test>",
+    "mail_suppress_send": True,
 }
 
 

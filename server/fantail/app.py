@@ -5,6 +5,8 @@ from flask.cli import AppGroup
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from fantail.accounts import auth_routes
+from fantail.accounts import cli as account_cli
 from fantail.accounts import routes as account_routes
 from fantail.api import health
 from fantail.api.blueprint import DrawIdConverter, IdConverter
@@ -20,6 +22,7 @@ from fantail.draws import routes as draw_routes
 from fantail.favourites import routes as favourite_routes
 from fantail.idempotency import routes as idempotency_routes
 from fantail.location import routes as location_routes
+from fantail.mail import configure_mail
 from fantail.scheduler import configure_celery
 from fantail.services import Services
 from fantail.settings import Settings
@@ -32,6 +35,7 @@ from fantail.wallet import routes as wallet_routes
 BLUEPRINTS = (
     health.blueprint,
     account_routes.blueprint,
+    auth_routes.blueprint,
     draw_routes.blueprint,
     favourite_routes.blueprint,
     idempotency_routes.blueprint,
@@ -42,7 +46,10 @@ BLUEPRINTS = (
     wallet_routes.blueprint,
 )
 
-COMMAND_GROUPS: tuple[AppGroup, ...] = (terminal_cli.commands,)
+COMMAND_GROUPS: tuple[AppGroup, ...] = (
+    account_cli.commands,
+    terminal_cli.commands,
+)
 
 
 class FantailApi(Api):
@@ -60,6 +67,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     configure_database(app, settings)
     configure_rate_limits(app, settings)
     configure_public_cache(app, settings)
+    configure_mail(app, settings)
     configure_celery(app, settings)
     configure_sockets(app, settings)
     _register_api(app)

@@ -1,6 +1,7 @@
 """Settings. Each is read from the environment variable of the same name in upper case."""
 
 import sys
+from pathlib import Path
 from typing import Literal
 
 from pydantic import Field, ValidationError
@@ -24,8 +25,26 @@ class Settings(BaseSettings):
     automatic_prize_limit_cents: int = 1_000_00
     claim_period_months: int = 12
     default_weekly_limit_cents: int = 150_00
+    max_weekly_limit_cents: int = 500_00
     settlement_batch_size: int = Field(default=5_000, ge=1)
 
+    identity_document_directory: Path = Path(__file__).parents[1] / "instance/identity-documents"
+    max_identity_document_bytes: int = 5 * 1024 * 1024
+
+    mail_server: str = "127.0.0.1"
+    mail_port: int = 25
+    mail_use_tls: bool = False
+    mail_username: str | None = None
+    mail_password: str | None = None
+    mail_default_sender: str | None = None
+    mail_suppress_send: bool = False
+
+    # Limits by address are generous, because a mobile carrier puts many players behind one.
+    sign_in_address_rate_limit: str = "120/minute"
+    reset_address_rate_limit: str = "30/minute"
+    password_rate_limit: str = "10 per 15 minutes"
+    reset_account_rate_limit: str = "3 per 15 minutes;10/day"
+    identity_upload_rate_limit: str = "10/hour"
     spend_rate_limit: str = "120/minute"
     unknown_serial_rate_limit: str = "30/minute"
 

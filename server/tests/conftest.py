@@ -39,6 +39,8 @@ def create_test_settings():
         rate_limit_storage_url="memory://",
         database_pool_size=25,
         public_cache_seconds=0,
+        mail_default_sender="no-reply@fantail.test",
+        mail_suppress_send=True,
     )
 
 

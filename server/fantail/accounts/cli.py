@@ -14,7 +14,7 @@ from fantail.commands import BackOfficeGroup, format_time, operator_option, prin
 from fantail.database import get_session
 from fantail.services import get_current_time
 
-players_cli = BackOfficeGroup("players", help="Review identities. PLAYER is an id or an email.")
+commands = BackOfficeGroup("players", help="Review identities. PLAYER is an id or an email.")
 
 player_argument = click.argument("reference", metavar="PLAYER")
 
@@ -37,7 +37,7 @@ def _describe_status(player: Player) -> str:
     return status
 
 
-@players_cli.command("pending")
+@commands.command("pending")
 def list_pending_reviews() -> None:
     """List the documents that await review, oldest first."""
     rows = [
@@ -48,7 +48,7 @@ def list_pending_reviews() -> None:
     print_table(("Id", "Name", "Email", "Sent"), rows)
 
 
-@players_cli.command("show")
+@commands.command("show")
 @player_argument
 def show_player(reference: str) -> None:
     """Print the details to compare with the ID, the photo's path and any similar accounts."""
@@ -69,7 +69,7 @@ def show_player(reference: str) -> None:
     print_table(("Field", "Value"), rows)
 
 
-@players_cli.command("verify")
+@commands.command("verify")
 @player_argument
 @click.option("--without-document", is_flag=True, help="The ID was checked outside the app.")
 @operator_option
@@ -84,7 +84,7 @@ def verify_player(reference: str, without_document: bool, operator: str) -> None
     click.echo(f"Verified player {player.id}.")
 
 
-@players_cli.command("reject")
+@commands.command("reject")
 @player_argument
 @click.option("--reason", required=True, type=click.Choice(RejectionReason, case_sensitive=False))
 @operator_option

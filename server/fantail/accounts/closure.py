@@ -11,7 +11,6 @@ from fantail.database import get_session
 from fantail.errors import ServiceError
 from fantail.services import get_current_time
 from fantail.settlement.models import Prize
-from fantail.subscriptions.service import cancel_player_subscriptions
 from fantail.tickets.models import Ticket
 from fantail.tickets.queries import STATUS_CONDITIONS
 from fantail.tickets.results import TicketStatus
@@ -52,7 +51,9 @@ def find_closure_blockers(player_id: int) -> ClosureBlockers:
         pending_transactions.scalar_subquery(),
         unclaimed_prizes.scalar_subquery(),
     )
-    return ClosureBlockers(get_wallet(player_id).balance_cents, *get_session().execute(counts).one())
+    return ClosureBlockers(
+        get_wallet(player_id).balance_cents, *get_session().execute(counts).one()
+    )
 
 
 def close_account(player_id: int) -> None:
@@ -71,6 +72,5 @@ def close_account(player_id: int) -> None:
             },
         )
     player.closed_at = get_current_time()
-    cancel_player_subscriptions(player_id)
     revoke_player_sessions(player_id)
     delete_document(player)

@@ -101,9 +101,7 @@ class ResetRequestSchema(ApiSchema):
 
 class PasswordResetSchema(ApiSchema):
     email = Email(required=True)
-    code = fields.String(
-        required=True, validate=validate.Regexp(f"^[0-9]{{{RESET_CODE_LENGTH}}}$")
-    )
+    code = fields.String(required=True, validate=validate.Regexp(f"^[0-9]{{{RESET_CODE_LENGTH}}}$"))
     new_password = NewPassword(required=True)
 
 

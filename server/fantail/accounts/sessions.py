@@ -22,7 +22,9 @@ _SELECT_LIVE_SESSION = select(PlayerSession.id, PlayerSession.player_id).where(
 def create_session_token(player_id: int) -> str:
     now = get_current_time()
     get_session().execute(
-        delete(PlayerSession).where(PlayerSession.player_id == player_id, PlayerSession.expires_at <= now)
+        delete(PlayerSession).where(
+            PlayerSession.player_id == player_id, PlayerSession.expires_at <= now
+        )
     )
     expires_at = now + timedelta(days=get_settings().session_lifetime_days)
     player_session = PlayerSession(player_id=player_id, expires_at=expires_at)

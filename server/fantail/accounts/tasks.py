@@ -25,8 +25,6 @@ def queue_reset_code(email: str) -> None:
     if get_settings().mail_default_sender is None:
         raise ServiceError(503, "mail_unavailable", "MAIL_DEFAULT_SENDER is not set.")
     try:
-        send_reset_code_task.apply_async(
-            (email,), argsrepr="(email)", expires=QUEUE_EXPIRY_SECONDS, retry=False
-        )
+        send_reset_code_task.apply_async((email,), expires=QUEUE_EXPIRY_SECONDS, retry=False)
     except OperationalError as error:
         raise ServiceError(503, "mail_unavailable", "The task queue is unreachable.") from error

@@ -1,6 +1,7 @@
 """Turns every failure into `{ code, message, details }`."""
 
 import logging
+import time
 from typing import Any
 
 from flask import Flask, Response, jsonify, request
@@ -8,6 +9,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
+from fantail.api.rate_limits import limiter
 from fantail.errors import InvalidFieldsError, ServiceError
 from fantail.games.rules import GameRuleError
 
@@ -52,7 +54,10 @@ def _render_http_error(error: HTTPException) -> Response:
     message = str(error.description)
     if status == 413:
         message = f"The body exceeds the limit of {request.max_content_length} bytes."
-    response = _render_service_error(ServiceError(status, code, message))
+    details = {}
+    if status == 429 and limiter.current_limit is not None:
+        details["retryAfterSeconds"] = max(1, limiter.current_limit.reset_at - int(time.time()))
+    response = _render_service_error(ServiceError(status, code, message, details))
     response.headers.extend(item for item in error.get_headers() if item[0] != "Content-Type")
     return response
 

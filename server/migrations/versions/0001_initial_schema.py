@@ -106,6 +106,21 @@ def upgrade() -> None:
         sa.Column("dob", sa.Date(), nullable=False),
         sa.Column("mobile", sa.Text(), nullable=False),
         sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column("identity_document_name", sa.Text(), nullable=True),
+        sa.Column("identity_submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "identity_rejection_reason",
+            sa.Enum(
+                "unreadable",
+                "expired",
+                "mismatch",
+                "unsupported",
+                name="rejectionreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("weekly_limit_cents", sa.BigInteger(), nullable=False),
         sa.Column("pending_weekly_limit_cents", sa.BigInteger(), nullable=True),
         sa.Column("pending_weekly_limit_at", sa.DateTime(timezone=True), nullable=True),
@@ -114,7 +129,20 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("weekly_limit_cents >= 0", name=op.f("ck_players_weekly_limit")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_players")),
-        sa.UniqueConstraint("email", name=op.f("uq_players_email")),
+    )
+    op.create_index(
+        "ix_players_closed_email",
+        "players",
+        ["email"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_players_email"),
+        "players",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_table(
         "sales_suspensions",
@@ -195,6 +223,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_favourites")),
     )
     op.create_index(op.f("ix_favourites_player_id"), "favourites", ["player_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("player_id", sa.BigInteger(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_notifications_player_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_player_id_id"), "notifications", ["player_id", "id"], unique=False
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("player_id", sa.BigInteger(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_password_resets_player_id")
+        ),
+        sa.PrimaryKeyConstraint("player_id", name=op.f("pk_password_resets")),
+    )
     op.create_table(
         "player_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -473,12 +528,25 @@ def downgrade() -> None:
     op.drop_table("result_entries")
     op.drop_index(op.f("ix_player_sessions_player_id"), table_name="player_sessions")
     op.drop_table("player_sessions")
+    op.drop_table("password_resets")
+    op.drop_index(op.f("ix_notifications_player_id_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_favourites_player_id"), table_name="favourites")
     op.drop_table("favourites")
     op.drop_index(op.f("ix_winning_lines_draw_id_batch_index"), table_name="winning_lines")
     op.drop_table("winning_lines")
     op.drop_table("stores")
     op.drop_table("sales_suspensions")
+    op.drop_index(
+        op.f("ix_players_email"),
+        table_name="players",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_players_closed_email",
+        table_name="players",
+        postgresql_where=sa.text("closed_at IS NOT NULL"),
+    )
     op.drop_table("players")
     op.drop_table("idempotency_keys")
     op.drop_index(op.f("ix_draws_game_status_number"), table_name="draws")
