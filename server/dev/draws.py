@@ -52,6 +52,14 @@ def close_draw(game: GameCode) -> Draw:
 
 
 def publish_result(draw_id: str, result: DrawResult) -> None:
+    """Publish as both operators, bringing the draw time forward to now if it is later."""
+    draw = get_draw(draw_id)
+    lock_draw_group(draw.game)
+    get_session().execute(
+        update(Draw)
+        .where(Draw.game.in_(get_draw_group(draw.game)), Draw.number == draw.number)
+        .values(draw_at=min(draw.draw_at, get_current_time()))
+    )
     for operator in OPERATORS:
         enter_result(draw_id, operator, result, {})
     get_session().commit()

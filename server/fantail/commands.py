@@ -6,6 +6,7 @@ from typing import Any
 
 import click
 from flask.cli import AppGroup
+from sqlalchemy.exc import OperationalError
 from tabulate import tabulate
 
 from fantail.errors import ServiceError
@@ -14,16 +15,18 @@ from fantail.games.schedule import NEW_ZEALAND
 
 
 class BackOfficeGroup(AppGroup):
-    """Prints a service's refusal as one line and exits with status 1."""
+    """Prints a service's refusal or a database outage as one line and exits with status 1."""
 
     def invoke(self, ctx: click.Context) -> Any:
         try:
             return super().invoke(ctx)
         except (ServiceError, GameRuleError) as error:
             raise click.ClickException(str(error)) from error
+        except OperationalError as error:
+            raise click.ClickException(f"PostgreSQL failed: {error.orig}") from error
 
 
-def _normalise_operator(_context: click.Context, _parameter: click.Parameter, value: str) -> str:
+def normalise_operator(value: str) -> str:
     # Case and spacing must not turn one person into the two that a result needs.
     operator = " ".join(value.casefold().split())
     if not operator:
@@ -36,7 +39,8 @@ operator_option = click.option(
     required=True,
     envvar="FANTAIL_OPERATOR",
     show_envvar=True,
-    callback=_normalise_operator,
+    type=normalise_operator,
+    metavar="NAME",
     help="Your name, for the audit log.",
 )
 

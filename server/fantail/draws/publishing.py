@@ -14,7 +14,9 @@ from fantail.errors import ServiceError
 from fantail.games.dividends import validate_official_dividends
 from fantail.games.results import DrawResult, derive_group_results
 from fantail.games.rules import GameCode, GameRuleError, get_draw_group
+from fantail.games.schedule import NEW_ZEALAND
 from fantail.live_events import queue_refresh
+from fantail.services import get_current_time
 
 # game -> division -> amount_cents
 OfficialDividends = Mapping[GameCode, Mapping[int, int]]
@@ -81,7 +83,12 @@ def _validate_draw_awaits_result(draw: Draw) -> None:
         raise ServiceError(409, "draw_not_leading", f"{draw.id} is published with {leading_id}.")
     if draw.status in PUBLISHED_STATUSES:
         raise ServiceError(409, "already_published", f"Draw {draw.id} is already published.")
+    if get_current_time() < draw.draw_at:
+        draw_time = draw.draw_at.astimezone(NEW_ZEALAND).strftime("%H:%M on %Y-%m-%d")
+        raise ServiceError(409, "draw_not_held", f"Draw {draw.id} is not held until {draw_time}.")
     if draw.status != DrawStatus.CLOSED:
         raise ServiceError(
-            409, "draw_not_closed", f"Draw {draw.id} is {draw.status}; its sales have not closed."
+            409,
+            "draw_not_closed",
+            f"Draw {draw.id} is still {draw.status}. Check that Celery is running.",
         )

@@ -5,6 +5,7 @@ from typing import TypedDict
 
 from fantail.games.divisions import Division
 from fantail.games.rules import GAME_RULES, GameCode, GameRuleError, JackpotRules
+from fantail.money import format_cents
 
 MAX_DIVIDEND_CENTS = 1_000_000_00
 
@@ -27,9 +28,21 @@ def validate_official_dividends(game: GameCode, official_cents: Mapping[int, int
         if not 1 <= amount_cents <= MAX_DIVIDEND_CENTS:
             raise GameRuleError(
                 "dividends",
-                f"Expected 1 to {MAX_DIVIDEND_CENTS} cents for {game} division {division}, "
-                f"received {amount_cents}.",
+                f"Expected $0.01 to {format_cents(MAX_DIVIDEND_CENTS)} for {game} division "
+                f"{division}, received {format_cents(amount_cents)}.",
             )
+
+
+def validate_jackpot(game: GameCode, jackpot_cents: int) -> None:
+    rules = GAME_RULES[game].jackpot
+    if rules is None:
+        raise GameRuleError("jackpot", f"Game {game} has no jackpot.")
+    if not rules.start_cents <= jackpot_cents <= rules.cap_cents:
+        raise GameRuleError(
+            "jackpot",
+            f"Expected {format_cents(rules.start_cents)} to {format_cents(rules.cap_cents)} "
+            f"for game {game}, received {format_cents(jackpot_cents)}.",
+        )
 
 
 def calculate_dividends(

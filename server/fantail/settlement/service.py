@@ -6,7 +6,7 @@ repeated task finds nothing left to do.
 
 from collections.abc import Sequence
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from fantail.database import get_session
@@ -137,8 +137,10 @@ def _set_next_jackpot(draw: Draw) -> None:
     rules = GAME_RULES[draw.game].jackpot
     if rules is None or draw.jackpot_cents is None:
         return
-    next_draw = get_draw(format_draw_id(draw.game, draw.number + 1))
-    # A figure that an operator has set stands.
-    if next_draw.jackpot_cents is None:
-        winner_count = draw.dividends[0]["winners"]
-        next_draw.jackpot_cents = calculate_next_jackpot(rules, draw.jackpot_cents, winner_count)
+    jackpot_cents = calculate_next_jackpot(rules, draw.jackpot_cents, draw.dividends[0]["winners"])
+    # The condition keeps a figure that an operator has set, or is setting concurrently.
+    get_session().execute(
+        update(Draw)
+        .filter_by(game=draw.game, number=draw.number + 1, jackpot_cents=None)
+        .values(jackpot_cents=jackpot_cents)
+    )

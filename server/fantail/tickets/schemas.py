@@ -64,6 +64,12 @@ class TicketDrawSchema(ApiSchema):
         required=True, allow_none=True, metadata={"description": "Null until settled."}
     )
     prize_status = fields.Enum(PrizeStatus, by_value=True, required=True, allow_none=True)
+    claim_in_person = fields.Boolean(
+        required=True,
+        attribute="prize.in_person",
+        dump_default=False,
+        metadata={"description": "The prize is above the automatic limit, paid or not."},
+    )
     claim_by = fields.DateTime(
         required=True, allow_none=True, attribute="prize.expires_at", dump_default=None
     )
