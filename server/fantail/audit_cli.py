@@ -9,10 +9,10 @@ from fantail.audit import AuditEntry
 from fantail.commands import BackOfficeGroup, format_time, normalise_operator, print_table
 from fantail.database import get_session
 
-audit_cli = BackOfficeGroup("audit", help="The log of back-office changes.")
+commands = BackOfficeGroup("audit", help="The log of back-office changes.")
 
 
-@audit_cli.command("list")
+@commands.command("list")
 @click.option("--operator", type=normalise_operator, metavar="NAME", help="Only this operator.")
 @click.option("--action", help="Only actions that start with this, such as draws or prizes.claim.")
 @click.option("--search", help="Only entries whose details contain this, such as a draw id.")

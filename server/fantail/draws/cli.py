@@ -21,10 +21,10 @@ from fantail.money import format_cents
 from fantail.settlement.progress import get_progress
 from fantail.settlement.service import list_unsettled_draw_ids
 
-draws_cli = BackOfficeGroup("draws", help="Results, jackpots, sales and settlement.")
+commands = BackOfficeGroup("draws", help="Results, jackpots, sales and settlement.")
 
 
-@draws_cli.command("list")
+@commands.command("list")
 @click.option("--game", type=parse_game, metavar="GAME", help="A game's code or name.")
 @click.option(
     "--status",
@@ -52,7 +52,7 @@ def list_draws(game: GameCode | None, status: str | None, limit: int) -> None:
         click.echo(f"Sales suspended: {', '.join(suspended_games)}")
 
 
-@draws_cli.command("show")
+@commands.command("show")
 @click.argument("draw_id", type=parse_draw_id)
 def show_draw(draw_id: str) -> None:
     """Show a draw's result, prizes and winners."""
@@ -66,7 +66,7 @@ def show_draw(draw_id: str) -> None:
     print_table(("Division", "Match", "Prize", "Winners"), reports.format_division_rows(draw))
 
 
-@draws_cli.command("publish")
+@commands.command("publish")
 @click.argument("draw_id", type=parse_draw_id)
 @click.argument("numbers", nargs=-1, required=True)
 @click.option("--extra", type=int, help="The Extra ball. Game main only.")
@@ -119,7 +119,7 @@ def publish_result(
         click.echo(f"Published. Follow settlement with: flask draws progress {draw_id}")
 
 
-@draws_cli.command("set-jackpot")
+@commands.command("set-jackpot")
 @click.argument("draw_id", type=parse_draw_id)
 @click.argument("jackpot_cents", metavar="DOLLARS", type=parse_amount)
 @operator_option
@@ -134,7 +134,7 @@ def set_jackpot(draw_id: str, jackpot_cents: int, operator: str) -> None:
     click.echo(f"The jackpot of {draw_id} is {format_cents(jackpot_cents)}.")
 
 
-@draws_cli.command("suspend")
+@commands.command("suspend")
 @click.argument("game", type=parse_game)
 @click.option("--reason", required=True, help="For the audit log.")
 @operator_option
@@ -148,7 +148,7 @@ def suspend_sales(game: GameCode, reason: str, operator: str) -> None:
     click.echo(f"Sales of {game} are suspended.")
 
 
-@draws_cli.command("resume")
+@commands.command("resume")
 @click.argument("game", type=parse_game)
 @operator_option
 def resume_sales(game: GameCode, operator: str) -> None:
@@ -158,7 +158,7 @@ def resume_sales(game: GameCode, operator: str) -> None:
     click.echo(f"Sales of {game} have resumed.")
 
 
-@draws_cli.command("progress")
+@commands.command("progress")
 @click.argument("draw_ids", metavar="[DRAW_ID]...", nargs=-1, type=parse_draw_id)
 def show_progress(draw_ids: tuple[str, ...]) -> None:
     """Show settlement progress.

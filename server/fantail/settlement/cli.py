@@ -17,7 +17,7 @@ LISTED_STATUSES = {
     "expired": PrizeStatus.EXPIRED,
 }
 
-prizes_cli = BackOfficeGroup("prizes", help="Prizes that are claimed in person.")
+commands = BackOfficeGroup("prizes", help="Prizes that are claimed in person.")
 
 
 def _format_holder(player: Player | None) -> str:
@@ -30,7 +30,7 @@ def _parse_claimant(text: str) -> str:
     return " ".join(text.split())
 
 
-@prizes_cli.command("list")
+@commands.command("list")
 @click.option(
     "--status",
     type=click.Choice(list(LISTED_STATUSES), case_sensitive=False),
@@ -57,7 +57,7 @@ def list_prizes(status: str, limit: int) -> None:
     )
 
 
-@prizes_cli.command("show")
+@commands.command("show")
 @click.argument("serial_parts", metavar="SERIAL", nargs=-1, required=True)
 def show_prizes(serial_parts: tuple[str, ...]) -> None:
     """Show a ticket's holder and its prize in each draw."""
@@ -82,7 +82,7 @@ def show_prizes(serial_parts: tuple[str, ...]) -> None:
     )
 
 
-@prizes_cli.command("claim")
+@commands.command("claim")
 @click.argument("serial_parts", metavar="SERIAL", nargs=-1, required=True)
 @click.option("--draw", "draw_id", type=parse_draw_id, metavar="DRAW_ID", required=True)
 @click.option("--validation-code", help="Printed on a paper ticket, and required for one.")
