@@ -5,6 +5,7 @@ from flask.cli import AppGroup
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from fantail import audit_cli
 from fantail.accounts import auth_routes
 from fantail.accounts import cli as account_cli
 from fantail.accounts import routes as account_routes
@@ -18,6 +19,7 @@ from fantail.api.request_logging import register_request_logging
 from fantail.api.schemas import ErrorSchema
 from fantail.api.sockets import configure_sockets
 from fantail.database import configure_database
+from fantail.draws import cli as draw_cli
 from fantail.draws import routes as draw_routes
 from fantail.favourites import routes as favourite_routes
 from fantail.idempotency import routes as idempotency_routes
@@ -26,6 +28,7 @@ from fantail.mail import configure_mail
 from fantail.scheduler import configure_celery
 from fantail.services import Services
 from fantail.settings import Settings
+from fantail.settlement import cli as prize_cli
 from fantail.terminal import cli as terminal_cli
 from fantail.terminal import routes as terminal_routes
 from fantail.tickets import routes as ticket_routes
@@ -47,6 +50,9 @@ BLUEPRINTS = (
 )
 
 COMMAND_GROUPS: tuple[AppGroup, ...] = (
+    audit_cli.commands,
+    draw_cli.commands,
+    prize_cli.commands,
     account_cli.commands,
     terminal_cli.commands,
 )

@@ -34,9 +34,7 @@ def get_ticket_by_serial(typed_serial: str) -> Ticket:
     return ticket
 
 
-def list_in_person_prizes(
-    status: PrizeStatus, limit: int
-) -> Sequence[Row[Prize, Ticket, Player]]:
+def list_in_person_prizes(status: PrizeStatus, limit: int) -> Sequence[Row[Prize, Ticket, Player]]:
     """Return prizes of settled draws with their ticket and, for an online ticket, its player."""
     now = get_current_time()
     statement = (

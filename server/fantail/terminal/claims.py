@@ -1,7 +1,5 @@
 """Prize payments at a store's counter."""
 
-import re
-import secrets
 from dataclasses import dataclass
 
 from sqlalchemy import select, update
@@ -18,6 +16,7 @@ from fantail.terminal.service import lock_ticket
 from fantail.tickets.models import Ticket
 from fantail.tickets.results import TicketResult, load_ticket_results
 from fantail.tickets.scan import get_paper_ticket
+from fantail.tickets.validation_codes import verify_validation_code
 
 
 @dataclass(frozen=True)
@@ -32,7 +31,7 @@ def claim_prizes(
 ) -> ClaimResult:
     """Pay every prize on the ticket that a store may pay now. Later draws are unaffected."""
     ticket = get_paper_ticket(serial)
-    _verify_validation_code(ticket, validation_code)
+    verify_validation_code(ticket, validation_code)
     if reserve_key(
         KeyOwner.TERMINAL, terminal.id, idempotency_key, Operation.TERMINAL_CLAIM, ticket.id
     ):
@@ -42,15 +41,6 @@ def claim_prizes(
 
     (result,) = load_ticket_results([ticket])
     return ClaimResult(claim, result.claim_in_person_cents, _count_remaining_draws(result))
-
-
-def _verify_validation_code(ticket: Ticket, typed_code: str) -> None:
-    digits = re.sub(r"[\s-]", "", typed_code)
-    expected_code = ticket.validation_code
-    if not expected_code or not secrets.compare_digest(digits.encode(), expected_code.encode()):
-        raise ServiceError(
-            403, "validation_code_incorrect", "validationCode does not match this ticket."
-        )
 
 
 def _pay_prizes(terminal: Terminal, ticket: Ticket, idempotency_key: str) -> Claim:
