@@ -52,6 +52,7 @@ export function useLineEditor({ game, lines, withBonus }) {
     isValid: validationMessage === null,
     isDirty: serializeState(state) !== initialSnapshot,
     setWithBonus: (nextWithBonus) => dispatch({ type: 'setWithBonus', withBonus: nextWithBonus }),
+    appendLines: (addedLines) => dispatch({ type: 'appendLines', lines: addedLines }),
     replaceLines: (nextLines, nextWithBonus) =>
       dispatch({ type: 'replaceLines', lines: nextLines, withBonus: nextWithBonus }),
   };

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
+import FavouritePicker from '../../components/favourites/FavouritePicker';
 import { LineEditor } from '../../components/lines';
 import CostBar from '../../components/play/CostBar';
 import HowToPlaySheet from '../../components/play/HowToPlaySheet';
@@ -13,6 +14,7 @@ import {
   OfflineNotice,
   QueryFallback,
   Screen,
+  showToast,
   Skeleton,
   Stepper,
 } from '../../components/ui';
@@ -21,6 +23,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLineEditor } from '../../hooks/useLineEditor';
 import { radii, sizes } from '../../styles/theme';
 import { playHaptic } from '../../utils/haptics';
+import { MAX_LINE_COUNT } from '../../utils/lineDrafts';
+import { formatCount } from '../../utils/text';
 import { calculateTicketCost } from '../../utils/ticketCost';
 import { formatDay } from '../../utils/time';
 
@@ -60,6 +64,19 @@ export default function BuyScreen({ navigation, route }) {
     setHasTriedReview(!editor.isValid);
     if (editor.isValid) onValid();
     else playHaptic('warning');
+  }
+
+  function loadFavourite(favourite) {
+    if (editor.startedLineCount === 0) {
+      editor.replaceLines(favourite.lines, favourite.withBonus);
+    } else if (editor.startedLineCount + favourite.lines.length <= MAX_LINE_COUNT) {
+      editor.appendLines(favourite.lines);
+      showToast(`${formatCount(favourite.lines.length, 'line')} added to your ticket`);
+    } else {
+      showToast(`That would make more than ${MAX_LINE_COUNT} lines. Remove some first.`, {
+        tone: 'warning',
+      });
+    }
   }
 
   const reviewTicket = () =>
@@ -127,6 +144,12 @@ export default function BuyScreen({ navigation, route }) {
           onPress={() => requireValidLines(saveFavourite)}
         />
       </ListCard>
+      <FavouritePicker
+        visible={openSheet === 'favourites'}
+        game={game}
+        onSelect={loadFavourite}
+        onClose={() => setOpenSheet(null)}
+      />
       <HowToPlaySheet
         visible={openSheet === 'howToPlay'}
         rules={rules}
