@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatCents } from '../../utils/money';
+import { isFinal } from '../../utils/scanStatus';
+import { formatSerial } from '../../utils/serials';
+import { findInitialDraw, getSelection } from '../../utils/tickets';
+import { formatDayAndTime } from '../../utils/time';
+import DrawResultCard from '../tickets/DrawResultCard';
+import DrawSelector from '../tickets/DrawSelector';
+import { Button, ListCard, ListRow, Notice, Text } from '../ui';
+import PrizeBreakdown from './PrizeBreakdown';
+import ReminderCard from './ReminderCard';
+import ScanHero from './ScanHero';
+
+/** The content of Scan result for a ticket that has a result. */
+export default function ScanDetails({ scan, isPending, onRetry }) {
+  const navigation = useNavigation();
+  const [selectedDrawId, setSelectedDrawId] = useState(null);
+  const { result } = scan;
+  const draw = result.draws.find(({ id }) => id === selectedDrawId) ?? findInitialDraw(result);
+
+  return (
+    <>
+      {scan.failure !== null && !isFinal(scan) && (
+        <StaleResultNotice checkedAt={scan.checkedAt} isPending={isPending} onRetry={onRetry} />
+      )}
+      <ScanHero scan={scan} />
+      {result.claimInPersonCents > 0 && (
+        <Notice
+          tone="warning"
+          icon="card-account-details-outline"
+          title="Keep this ticket somewhere safe"
+          message={`A store can’t pay ${formatCents(result.claimInPersonCents)}. Bring the ticket and photo ID to our prize office.`}
+          action={{ label: 'How to claim', onPress: () => navigation.navigate('Help') }}
+        />
+      )}
+      <PrizeBreakdown result={result} />
+      <ReminderCard scan={scan} />
+      <DrawSelector
+        ticket={result}
+        selectedDraw={draw}
+        onSelect={({ id }) => setSelectedDrawId(id)}
+      />
+      <DrawResultCard ticket={result} draw={draw}>
+        <Text variant="caption" color="dim" align="center" selectable>
+          {formatSerial(scan.serial)}
+        </Text>
+      </DrawResultCard>
+      {result.claimableCents > 0 && (
+        <Button
+          variant="link"
+          icon="map-marker"
+          label="Find a store to claim"
+          onPress={() => navigation.navigate('Stores')}
+        />
+      )}
+      <ListCard>
+        <ListRow
+          icon="replay"
+          title="Play again"
+          subtitle="Buy these numbers online"
+          onPress={() => navigation.navigate('Buy', getSelection(result))}
+        />
+        {draw.result !== null && (
+          <ListRow
+            icon="format-list-numbered"
+            iconColor="info"
+            title="Prizes and winners"
+            subtitle={`Every division in draw ${draw.number}`}
+            onPress={() => navigation.navigate('DrawDetail', { drawId: draw.id })}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}
+
+function StaleResultNotice({ checkedAt, isPending, onRetry }) {
+  const isOnline = useIsOnline();
+
+  return (
+    <Notice
+      tone="warning"
+      icon={isOnline ? 'cloud-alert' : 'wifi-off'}
+      title={isOnline ? 'We couldn’t update this ticket' : 'You’re offline'}
+      message={`Last checked ${formatDayAndTime(checkedAt)}`}
+      action={isOnline ? { label: 'Try again', busy: isPending, onPress: onRetry } : undefined}
+    />
+  );
+}
