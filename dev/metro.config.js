@@ -6,5 +6,7 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.blockList = appConfig.resolver.blockList;
+// The barcode decoder of the browser preview.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -70,6 +70,8 @@ export function useRemoveScans() {
   return (scans) => {
     removeScans(scans.map((scan) => scan.serial));
     const scansWithReminder = scans.filter((scan) => scan.reminderAt !== null);
-    return Promise.allSettled(scansWithReminder.map((scan) => push.cancelLocal(getReminderId(scan.serial))));
+    return Promise.allSettled(
+      scansWithReminder.map((scan) => push.cancelLocal(getReminderId(scan.serial))),
+    );
   };
 }

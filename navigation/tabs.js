@@ -10,6 +10,7 @@ export const TAB_ROUTES = [
     path: 'tickets',
     getComponent: () => require('../screens/tickets/TicketsScreen').default,
   },
+  { name: 'Scan', path: 'scan', getComponent: () => require('../screens/scan/ScanScreen').default },
   {
     name: 'Favourites',
     path: 'favourites',

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApiClient } from './api/client';
+import { deviceCamera } from './camera';
 import { createConnectivity } from './connectivity';
 import { createDisplay } from './display';
 import { deviceImageSharing } from './imageSharing';
@@ -12,6 +13,7 @@ import { secureTokenStorage } from './tokenStorage';
 export function createDeviceServices({ apiUrl }) {
   return {
     api: createApiClient({ baseUrl: apiUrl }),
+    camera: deviceCamera,
     connectivity: createConnectivity(apiUrl),
     datePicker: deviceDatePicker,
     liveEvents: createLiveEvents(apiUrl),

@@ -1,18 +1,13 @@
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../utils/time';
+import { toPermission } from './permissions';
 
 export const FIX_TIMEOUT_MS = 12 * SECOND_MS;
 // Below the server's limit of 5 minutes, to leave time for the request.
 const MAX_FIX_AGE_MS = 4 * MINUTE_MS;
 
-/** @typedef {'granted' | 'undetermined' | 'denied' | 'blocked'} LocationPermission */
 /** @typedef {{ lat: number, lng: number, timestamp: number, mocked: boolean }} Fix */
-
-/** @returns {LocationPermission} `blocked` can only be changed in the system settings. */
-function toPermission({ status, canAskAgain }) {
-  return status === 'denied' && !canAskAgain ? 'blocked' : status;
-}
 
 /** `getCurrentPositionAsync` can hang or reject; both give null. */
 async function getPositionWithTimeout() {

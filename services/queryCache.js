@@ -10,6 +10,7 @@ const MAX_PERSISTED_PAGE_COUNT = 2;
 
 // A resource is the first element of a query key.
 const PUBLIC_RESOURCES = ['games', 'draws', 'stores'];
+const GUEST_RESOURCES = [...PUBLIC_RESOURCES, 'scans'];
 const PERSISTED_RESOURCES = [
   ...PUBLIC_RESOURCES,
   'player',
@@ -42,7 +43,7 @@ export function createQueryClient() {
 
 export function removePlayerQueries(queryClient) {
   queryClient.removeQueries({
-    predicate: ({ queryKey }) => !PUBLIC_RESOURCES.includes(queryKey[0]),
+    predicate: ({ queryKey }) => !GUEST_RESOURCES.includes(queryKey[0]),
   });
 }
 

@@ -6,10 +6,11 @@ import {
 import { AppState } from 'react-native';
 import { subscribeToSignOut, useSession } from '../state/session';
 import { createPersistOptions, removePlayerQueries } from './queryCache';
+import { persistScanHistory, restoreScanHistory } from './scanPersistence';
 import { persistSession, restoreSession } from './sessionPersistence';
 
 /**
- * Restores the session and the query cache, then keeps both in step with the device.
+ * Restores the session, scan history and query cache, then keeps them in step with the device.
  *
  * @returns {Promise<() => void>} Removes every listener.
  */
@@ -18,6 +19,7 @@ export async function startApp({ connectivity, storage, tokenStorage }, queryCli
   // An unreadable cache rejects after it has been discarded, and the app starts without it.
   await Promise.allSettled([
     restoreSession(tokenStorage),
+    restoreScanHistory(storage),
     persistQueryClientRestore(persistOptions),
   ]);
   if (useSession.getState().token === null) removePlayerQueries(queryClient);
@@ -29,6 +31,7 @@ export async function startApp({ connectivity, storage, tokenStorage }, queryCli
     () => appStateSubscription.remove(),
     connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
     persistSession(tokenStorage),
+    persistScanHistory(storage),
     persistQueryClientSubscribe(persistOptions),
     subscribeToSignOut(() => removePlayerQueries(queryClient)),
   ];

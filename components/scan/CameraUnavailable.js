@@ -22,7 +22,8 @@ const STATES = {
     icon: 'camera-lock-outline',
     badgeIcon: 'cog',
     title: 'Camera access is blocked',
-    message: 'Allow Fantail to use the camera in your phone’s settings, or type the number instead.',
+    message:
+      'Allow Fantail to use the camera in your phone’s settings, or type the number instead.',
     actionLabel: 'Open Settings',
   },
   failed: {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApiClient } from '../../services/api/client';
 import { createLiveEvents } from '../../services/liveEvents';
 import { buildApiUrl } from '../apiUrl';
+import { createBrowserCamera } from './camera';
 import { browserConnectivity } from './connectivity';
 import { browserDisplay } from './display';
 import { browserImageSharing } from './imageSharing';
@@ -14,6 +15,7 @@ export function createBrowserServices() {
   const apiUrl = buildApiUrl(window.location.hostname);
   return {
     api: createApiClient({ baseUrl: apiUrl }),
+    camera: createBrowserCamera(),
     connectivity: browserConnectivity,
     datePicker: browserDatePicker,
     liveEvents: createLiveEvents(apiUrl),

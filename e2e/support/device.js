@@ -7,7 +7,7 @@ const LOCATION_KEY = 'fantail.dev.location';
 const OFFLINE_KEY = 'fantail.test.offline';
 
 /** Writes to the app's localStorage, also before the first `page.goto`. */
-async function writeStorage(page, key, value) {
+export async function writeStorage(page, key, value) {
   // Metro's status page gives the app's origin without loading the app.
   if (page.url() === 'about:blank') await page.goto(`${APP_URL}/status`);
   await page.evaluate((entry) => localStorage.setItem(...entry), [key, JSON.stringify(value)]);

@@ -47,6 +47,7 @@ class Settings(BaseSettings):
     identity_upload_rate_limit: str = "10/hour"
     spend_rate_limit: str = "120/minute"
     unknown_serial_rate_limit: str = "30/minute"
+    unknown_serial_address_rate_limit: str = "600/minute"
 
 
 def load_settings() -> Settings:

@@ -1,6 +1,7 @@
 import { createApiClient } from '../../services/api/client';
 import { deviceDatePicker } from '../../services/datePicker';
 import { API_URL } from './fakeApi';
+import { createFakeCamera } from './fakeCamera';
 
 export const TEST_SESSION = { token: 'token-1', playerId: 'player-1' };
 
@@ -72,6 +73,7 @@ export function createFakeLocation(overrides) {
 export function createFakeServices({ fakeApi, isSignedIn, isOnline }) {
   return {
     api: createApiClient({ baseUrl: API_URL, fetch: fakeApi.fetch }),
+    camera: createFakeCamera(),
     connectivity: createFakeConnectivity(isOnline),
     datePicker: deviceDatePicker,
     liveEvents: createFakeLiveEvents(),
