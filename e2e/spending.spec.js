@@ -25,7 +25,7 @@ test('acceptance check 3: denied location opens the gate and debits nothing', as
 
   await buyButton.click();
 
-  await expect(page.getByText('We need your location to let you play')).toBeVisible();
+  await expect(page.getByText('Location is needed to play')).toBeVisible();
   expect(await getAccountState(player)).toEqual({ balanceCents: 2000, ticketCount: 0 });
 });
 

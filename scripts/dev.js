@@ -97,6 +97,7 @@ async function runDevEnvironment() {
   }
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopProcesses(0));
+  console.log('Starting the server. The first start also creates and seeds its database.');
   startServer();
   await waitForApi();
   if (isStopping) return;

@@ -12,7 +12,7 @@ export default function LocationGateScreen({ navigation, route }) {
   const { reason, isChecking, checkLocation, requestPermission, openSettings } = useLocationCheck({
     initialReason: route.params?.reason ?? 'location_not_requested',
     onAllowed() {
-      showToast('Location confirmed. Confirm again to carry on.');
+      showToast('Location checked. You can carry on.');
       navigation.goBack();
     },
   });

@@ -19,7 +19,7 @@ const GATE_STATES = {
   location_denied: {
     icon: 'map-marker-off-outline',
     badge: '!',
-    title: 'We need your location to let you play',
+    title: 'Location is needed to play',
     message:
       'Play is only allowed inside New Zealand, so buying, instant games and top-ups are blocked without it.',
     remedy: 'request',

@@ -31,7 +31,7 @@ it('explains before it asks for permission', async () => {
 });
 
 it.each([
-  ['We need your location to let you play', { getPermission: async () => 'denied' }],
+  ['Location is needed to play', { getPermission: async () => 'denied' }],
   ['Location is off for Fantail', { getPermission: async () => 'blocked' }],
   ['Your phone’s location is off', { hasServicesEnabled: async () => false }],
   ['We couldn’t find you', { getFix: async () => null }],
