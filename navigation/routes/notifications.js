@@ -1,1 +1,7 @@
-export const notificationsRoutes = [];
+export const notificationsRoutes = [
+  {
+    name: 'Inbox',
+    path: 'inbox',
+    getComponent: () => require('../../screens/notifications/InboxScreen').default,
+  },
+];
