@@ -23,6 +23,7 @@ const NOTIFICATION_KINDS = {
   insufficient_funds: { icon: 'wallet', color: colors.warning, getRoute: getSubscriptionRoute },
   subscription_stopped: { icon: 'autorenew-off', color: colors.warning, getRoute: getSubscriptionRoute },
   identity: { icon: 'shield-account', color: colors.info, getRoute: () => ['VerifyIdentity'] },
+  bank_account: { icon: 'bank', color: colors.info, getRoute: () => ['Withdraw'] },
   topup: { icon: 'credit-card', color: colors.money, getRoute: () => WALLET_ROUTE },
   withdrawal: { icon: 'bank-transfer-out', color: colors.money, getRoute: () => WALLET_ROUTE },
   paper_ticket_drawn: { getRoute: (serial) => ['ScanResult', { serial }] },

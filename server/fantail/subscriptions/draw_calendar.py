@@ -1,0 +1,71 @@
+"""Which draws a subscription enters. A week of Keno is longer than the stored schedule."""
+
+from dataclasses import dataclass
+from datetime import datetime, time
+from itertools import islice
+
+from fantail.draws.models import format_draw_id
+from fantail.draws.queries import list_upcoming_draws
+from fantail.errors import ServiceError
+from fantail.games.rules import GAME_RULES, WEEKDAYS, GameCode
+from fantail.games.schedule import NEW_ZEALAND, generate_close_times
+from fantail.subscriptions.models import Frequency
+
+
+@dataclass(frozen=True)
+class CalendarDraw:
+    """`opens_at` is None for the draw on sale."""
+
+    id: str
+    number: int
+    opens_at: datetime | None
+    closes_at: datetime
+
+
+def count_weekly_draws(game: GameCode) -> int:
+    schedule = GAME_RULES[game].schedule
+    return len(schedule.draw_days) * len(schedule.close_times)
+
+
+def get_draw_interval(game: GameCode, frequency: Frequency) -> int:
+    """Return the difference between the numbers of a subscription's consecutive draws."""
+    return count_weekly_draws(game) if frequency == Frequency.WEEKLY else 1
+
+
+def list_calendar_draws(game: GameCode) -> list[CalendarDraw]:
+    """Return the draw on sale and one week of draws after it."""
+    draw_count = count_weekly_draws(game) + 1
+    stored_draws = list_upcoming_draws(game, limit=draw_count)
+    if not stored_draws:
+        raise ServiceError(503, "service_unavailable", f"Game {game} has no scheduled draw.")
+    close_times = [draw.closes_at for draw in stored_draws]
+    close_times += islice(
+        generate_close_times(game, close_times[-1]), draw_count - len(close_times)
+    )
+    return [
+        CalendarDraw(format_draw_id(game, number), number, opens_at, closes_at)
+        for number, (opens_at, closes_at) in enumerate(
+            zip([None, *close_times], close_times, strict=False), stored_draws[0].number
+        )
+    ]
+
+
+def find_first_draw(game: GameCode, weekday: str | None, close_time: time | None) -> CalendarDraw:
+    """Return the next draw to open, on `weekday` at `close_time` if those are given."""
+    return next(
+        draw
+        for draw in list_calendar_draws(game)[1:]
+        if weekday is None or _get_weekday_and_time(draw.closes_at) == (weekday, close_time)
+    )
+
+
+def _get_weekday_and_time(closes_at: datetime) -> tuple[str, time]:
+    local_time = closes_at.astimezone(NEW_ZEALAND)
+    return WEEKDAYS[local_time.weekday()], local_time.time()
+
+
+def advance_draw_number(draw_number: int, interval: int, min_number: int) -> int:
+    """Return the first of `draw_number`, `draw_number + interval`, ... from `min_number` on."""
+    if draw_number >= min_number:
+        return draw_number
+    return min_number + (draw_number - min_number) % interval
