@@ -21,7 +21,11 @@ const NOTIFICATION_KINDS = {
       ticketId ? ['TicketDetail', { ticketId }] : ['Tabs', { screen: 'Tickets' }, { pop: true }],
   },
   insufficient_funds: { icon: 'wallet', color: colors.warning, getRoute: getSubscriptionRoute },
-  subscription_stopped: { icon: 'autorenew-off', color: colors.warning, getRoute: getSubscriptionRoute },
+  subscription_stopped: {
+    icon: 'autorenew-off',
+    color: colors.warning,
+    getRoute: getSubscriptionRoute,
+  },
   identity: { icon: 'shield-account', color: colors.info, getRoute: () => ['VerifyIdentity'] },
   bank_account: { icon: 'bank', color: colors.info, getRoute: () => ['Withdraw'] },
   topup: { icon: 'credit-card', color: colors.money, getRoute: () => WALLET_ROUTE },

@@ -40,7 +40,9 @@ function useInboxMutation(mutationFn) {
 export function useMarkRead() {
   const { api } = useServices();
   return useInboxMutation((id) =>
-    api.POST('/notifications/{notification_id}/read', { params: { path: { notification_id: id } } }),
+    api.POST('/notifications/{notification_id}/read', {
+      params: { path: { notification_id: id } },
+    }),
   );
 }
 

@@ -2,11 +2,15 @@ import SpendDialogHost from '../components/spending/SpendDialogHost';
 import { useFavourites } from '../hooks/useFavourites';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useScanSync } from '../hooks/useScans';
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
+import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useSignInRedirect } from '../hooks/useSignInRedirect';
 
 /** Hosts the hooks and dialogs that run whichever screen is open. It can use `useNavigation`. */
 export default function AppEffects() {
   useSignInRedirect();
+  usePushRegistration();
+  useNotificationTaps();
   useLiveUpdates();
   useScanSync();
   // Caches the store codes before the player needs one in a store with no signal.

@@ -7,12 +7,14 @@ import { deviceImageSharing } from './imageSharing';
 import { deviceDatePicker } from './datePicker';
 import { createLiveEvents } from './liveEvents';
 import { deviceLocation } from './location';
+import { createPushService } from './push';
 import { secureTokenStorage } from './tokenStorage';
 
 /** Returns the adapters that a phone runs with. */
 export function createDeviceServices({ apiUrl }) {
+  const api = createApiClient({ baseUrl: apiUrl });
   return {
-    api: createApiClient({ baseUrl: apiUrl }),
+    api,
     camera: deviceCamera,
     connectivity: createConnectivity(apiUrl),
     datePicker: deviceDatePicker,
@@ -20,6 +22,7 @@ export function createDeviceServices({ apiUrl }) {
     display: createDisplay(),
     imageSharing: deviceImageSharing,
     location: deviceLocation,
+    push: createPushService(api),
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,
   };

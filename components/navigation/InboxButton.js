@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useUnreadCount } from '../../hooks/useNotifications';
 import { colors, radii, spacing } from '../../styles/theme';
 import { IconButton, Text } from '../ui';
 
 const MAX_SHOWN_COUNT = 9;
 
-export default function InboxButton({ unreadCount = 0 }) {
+export default function InboxButton() {
   const navigation = useNavigation();
+  const unreadCount = useUnreadCount();
 
   return (
     <View>

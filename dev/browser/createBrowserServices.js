@@ -8,13 +8,15 @@ import { browserDisplay } from './display';
 import { browserImageSharing } from './imageSharing';
 import { browserDatePicker } from './datePicker';
 import { browserLocation } from './location';
+import { createRecordingPushService } from './push';
 import { browserTokenStorage } from './tokenStorage';
 
 /** Returns the stand-ins that the browser preview runs with. */
 export function createBrowserServices() {
   const apiUrl = buildApiUrl(window.location.hostname);
+  const api = createApiClient({ baseUrl: apiUrl });
   return {
-    api: createApiClient({ baseUrl: apiUrl }),
+    api,
     camera: createBrowserCamera(),
     connectivity: browserConnectivity,
     datePicker: browserDatePicker,
@@ -22,6 +24,7 @@ export function createBrowserServices() {
     display: browserDisplay,
     imageSharing: browserImageSharing,
     location: browserLocation,
+    push: createRecordingPushService(api),
     storage: AsyncStorage,
     tokenStorage: browserTokenStorage,
   };

@@ -3,7 +3,7 @@
 from flask import Flask
 from flask_cors import CORS
 
-from dev import identity_routes, routes
+from dev import identity_routes, messages, routes
 from dev.settings import load_dev_settings
 from dev.simulator import routes as simulator_routes
 from fantail.app import create_app
@@ -18,11 +18,13 @@ def create_dev_app(clock: Clock) -> Flask:
         settings,
         Services(
             clock=clock,
+            push_sender=messages.RecordingPushSender(settings),
             event_publisher=RedisEventPublisher(settings.redis_url),
             payment_gateway=FakePaymentGateway(),
         ),
     )
     app.register_blueprint(routes.blueprint)
+    app.register_blueprint(messages.blueprint)
     app.register_blueprint(identity_routes.blueprint)
     app.register_blueprint(simulator_routes.blueprint)
     # The browser preview is served from another port.

@@ -8,8 +8,9 @@ from marshmallow import fields, validate
 
 from dev import draws
 from dev.players import add_funds, create_player
+from dev.scheduled_work import run_scheduled_work
 from dev.settings import load_dev_accounts
-from fantail.accounts.sessions import create_session_token
+from fantail.accounts.sessions import create_session_token, find_session
 from fantail.api.blueprint import Blueprint
 from fantail.api.schemas import ApiSchema
 from fantail.database import get_session
@@ -17,6 +18,8 @@ from fantail.draws.models import Draw, format_draw_id
 from fantail.draws.queries import get_draw
 from fantail.draws.schemas import DrawSchema
 from fantail.games.rules import GameCode, get_draw_group
+from fantail.notifications.models import DevicePlatform
+from fantail.notifications.service import register_device
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 
@@ -44,6 +47,8 @@ def create_dev_player(balance_cents: int, verified: bool) -> dict[str, Any]:
     player = create_player(email, password, verified=verified)
     add_funds(player.id, balance_cents)
     token = create_session_token(player.id)
+    # With a device from the start, the player's pushes show in GET /dev/messages.
+    register_device(player.id, find_session(token).id, f"dev-{email}", DevicePlatform.ANDROID)
     get_session().commit()
     return {"token": token, "playerId": str(player.id), "email": email, "password": password}
 
@@ -53,7 +58,9 @@ def create_dev_player(balance_cents: int, verified: bool) -> dict[str, Any]:
 @blueprint.response(200, DrawSchema)
 def close_draw(game: GameCode) -> Draw:
     """Close the draw on sale and leave its result to `flask draws`."""
-    return draws.close_draw(get_draw_group(game)[0])
+    draw = draws.close_draw(get_draw_group(game)[0])
+    run_scheduled_work()
+    return draw
 
 
 @blueprint.post("/draws/run")
@@ -66,4 +73,5 @@ def run_draw(game: GameCode, result: list[int], **balls: int) -> Draw:
     leading_game = get_draw_group(game)[0]
     generated = draws.generate_result(leading_game, tuple(result), balls.get("extra_ball"))
     draw = draws.run_draw(leading_game, replace(generated, **balls))
+    run_scheduled_work()
     return get_draw(format_draw_id(game, draw.number))

@@ -25,10 +25,12 @@ from fantail.favourites import routes as favourite_routes
 from fantail.idempotency import routes as idempotency_routes
 from fantail.location import routes as location_routes
 from fantail.mail import configure_mail
+from fantail.notifications import routes as notification_routes
 from fantail.scheduler import configure_celery
 from fantail.services import Services
 from fantail.settings import Settings
 from fantail.settlement import cli as prize_cli
+from fantail.subscriptions import routes as subscription_routes
 from fantail.terminal import cli as terminal_cli
 from fantail.terminal import routes as terminal_routes
 from fantail.tickets import routes as ticket_routes
@@ -43,7 +45,9 @@ BLUEPRINTS = (
     favourite_routes.blueprint,
     idempotency_routes.blueprint,
     location_routes.blueprint,
+    notification_routes.blueprint,
     scan_routes.blueprint,
+    subscription_routes.blueprint,
     terminal_routes.blueprint,
     ticket_routes.blueprint,
     wallet_routes.blueprint,

@@ -6,8 +6,14 @@ from celery import Celery, Task, shared_task
 from flask import Flask
 
 from fantail.draws.tasks import advance_draws_task
+from fantail.notifications.tasks import (
+    broadcast_notifications_task,
+    deliver_notifications_task,
+    purge_notifications_task,
+)
 from fantail.settings import Settings
 from fantail.settlement.tasks import start_settlements_task
+from fantail.subscriptions.tasks import start_subscriptions_task
 
 TICK_INTERVAL_SECONDS = 5
 TICK_EXPIRY_SECONDS = 60
@@ -16,6 +22,10 @@ TICK_EXPIRY_SECONDS = 60
 TICK_TASKS = (
     advance_draws_task,
     start_settlements_task,
+    start_subscriptions_task,
+    broadcast_notifications_task,
+    deliver_notifications_task,
+    purge_notifications_task,
 )
 
 

@@ -7,6 +7,7 @@ from typing import Protocol, cast
 
 from flask import current_app
 
+from fantail.notifications.sender import PushSender
 from fantail.settings import Settings
 from fantail.wallet.gateway import PaymentGateway
 
@@ -29,6 +30,7 @@ class Services:
     clock: Clock
     event_publisher: EventPublisher
     payment_gateway: PaymentGateway | None
+    push_sender: PushSender | None
 
 
 def get_services() -> Services:

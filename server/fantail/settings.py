@@ -20,6 +20,8 @@ class Settings(BaseSettings):
     max_body_bytes: int = 64 * 1024
     public_cache_seconds: float = Field(default=1, ge=0)
     payment_gateway_class: str | None = None
+    push_gateway_url: str | None = None
+    ios_bundle_id: str = "nz.fantail.app"
 
     session_lifetime_days: int = 30
     automatic_prize_limit_cents: int = 1_000_00

@@ -1,6 +1,7 @@
 import { createApiClient } from '../../services/api/client';
 import { deviceDatePicker } from '../../services/datePicker';
 import { API_URL } from './fakeApi';
+import { createFakePush } from './fakePush';
 import { createFakeCamera } from './fakeCamera';
 
 export const TEST_SESSION = { token: 'token-1', playerId: 'player-1' };
@@ -80,6 +81,7 @@ export function createFakeServices({ fakeApi, isSignedIn, isOnline }) {
     display: { brighten: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
     imageSharing: { shareView: jest.fn(async () => {}) },
     location: createFakeLocation(),
+    push: createFakePush(),
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(isSignedIn ? TEST_SESSION : null),
   };

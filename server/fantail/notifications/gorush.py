@@ -85,7 +85,7 @@ class GorushPushSender:
             "message": message.body,
             "sound": "default",
             # expo-notifications reads a remote message's data from the key `body`.
-            "data": {"body": {"id": notification_id, "kind": message.kind, "ref": message.ref}},
+            "data": {"body": message.data},
         }
         # With `collapse_id` or `tag`, a message that is sent again replaces the first on screen.
         if message.platform == DevicePlatform.IOS:

@@ -40,7 +40,7 @@ class NotificationPreferenceSchema(ApiSchema):
 class PushDeviceSchema(ApiSchema):
     token = fields.String(
         required=True,
-        validate=[validate.Length(1, 1024), validate.Regexp("^[A-Za-z0-9_:.-]+$")],
+        validate=[validate.Length(1, 1024), validate.Regexp(r"^[A-Za-z0-9_:.-]+$(?!\n)")],
         metadata={"description": "The APNs or FCM device token."},
     )
     platform = fields.Enum(DevicePlatform, by_value=True, required=True)

@@ -21,6 +21,11 @@ class PushMessage:
     body: str
     expires_at: datetime
 
+    @property
+    def data(self) -> dict[str, str | None]:
+        """What the app receives when the message is tapped."""
+        return {"id": str(self.notification_id), "kind": self.kind, "ref": self.ref}
+
 
 class PushUnavailableError(Exception):
     """The messages were not all accepted, and sending them again later may succeed."""

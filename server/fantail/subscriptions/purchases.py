@@ -1,8 +1,8 @@
 """Scheduled purchases, in batches that any number of workers can run at once.
 
-A batch locks its draw, then takes only subscriptions whose wallets are free (SKIP LOCKED). It never
-waits for a wallet, so it cannot deadlock with a purchase, a settlement or another batch. Each ticket
-commits together with its subscription's next draw number.
+A batch locks its draw, then takes only subscriptions whose wallets are free (SKIP LOCKED). It
+never waits for a wallet, so it cannot deadlock with a purchase, a settlement or another batch.
+Each ticket commits together with its subscription's next draw number.
 """
 
 from collections.abc import Sequence
@@ -66,7 +66,7 @@ def buy_player_tickets(player_id: int) -> None:
 
 
 def select_due_subscriptions(draw: Draw) -> Select[Subscription]:
-    """Select those whose draw has closed, and those whose draw is `draw` and not in a retry wait."""
+    """Select those due for an earlier draw, and those due for `draw` with no retry waiting."""
     position = (Subscription.next_draw_number, Subscription.attempt_at)
     return (
         select(Subscription)

@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 from fantail.services import Services
 from tests.fakes.clock import FakeClock
 from tests.fakes.payment_gateway import FakePaymentGateway
+from tests.fakes.push_sender import FakePushSender
 
 # Monday 11 January 2027, 9 am in New Zealand.
 START_TIME = datetime(2027, 1, 10, 20, tzinfo=UTC)
@@ -20,6 +21,7 @@ class RecordingEventPublisher:
 def create_fake_services() -> Services:
     return Services(
         clock=FakeClock(START_TIME),
+        push_sender=FakePushSender(),
         event_publisher=RecordingEventPublisher(),
         payment_gateway=FakePaymentGateway(),
     )

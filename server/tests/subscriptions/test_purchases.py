@@ -1,0 +1,273 @@
+from datetime import UTC, datetime, time, timedelta
+
+from sqlalchemy import delete
+
+from dev.players import add_funds
+from fantail.draws.models import SalesSuspension
+from fantail.draws.queries import get_draw
+from fantail.games.rules import GameCode
+from fantail.notifications.models import NotificationKind
+from fantail.subscriptions import service
+from fantail.subscriptions.models import Frequency, Refusal, SubscriptionStatus
+from fantail.subscriptions.purchases import RETRY_INTERVAL, buy_next_batch, buy_player_tickets
+from fantail.tickets.models import Ticket
+from tests.factories import (
+    THREE_MATCH_LINE,
+    count_rows,
+    create_player,
+    get_balance_cents,
+    update_player,
+)
+from tests.notifications.factories import create_device, list_notifications
+from tests.subscriptions.factories import (
+    KENO_LINE,
+    LINE_COST_CENTS,
+    create_subscription,
+    credit_top_up,
+    list_bought_draw_numbers,
+)
+
+
+def test_ticket_is_bought_when_its_draw_opens(player, scheduler):
+    subscription = create_subscription(player)
+
+    draw = scheduler.open_next_draw()
+
+    assert list_bought_draw_numbers(subscription) == [draw.number]
+    assert get_balance_cents(player) == 100_00 - LINE_COST_CENTS
+
+
+def test_later_ticks_buy_no_second_ticket(player, scheduler):
+    create_subscription(player)
+    scheduler.open_next_draw()
+
+    scheduler.run_tick()
+
+    assert count_rows(Ticket) == 1
+
+
+def test_weekly_subscription_buys_only_its_chosen_draw(player, scheduler):
+    subscription = create_subscription(player, frequency=Frequency.WEEKLY, weekday="Sat")
+
+    for _ in range(4):
+        scheduler.open_next_draw()
+
+    assert list_bought_draw_numbers(subscription) == [2, 4]
+
+
+def test_weekly_draw_keeps_its_local_time_across_daylight_saving(player, scheduler):
+    scheduler.run_tick_at(datetime(2027, 3, 28, tzinfo=UTC))
+    subscription = create_subscription(
+        player,
+        [KENO_LINE],
+        GameCode.KENO,
+        frequency=Frequency.WEEKLY,
+        weekday="Wed",
+        close_time=time(13),
+    )
+
+    scheduler.run_tick_at(datetime(2027, 3, 30, 22, tzinfo=UTC))
+    scheduler.run_tick_at(datetime(2027, 4, 6, 23, tzinfo=UTC))
+
+    draws = [get_draw(f"keno-{number}") for number in list_bought_draw_numbers(subscription)]
+    assert [draw.closes_at for draw in draws] == [
+        datetime(2027, 3, 31, 0, tzinfo=UTC),
+        datetime(2027, 4, 7, 1, tzinfo=UTC),
+    ]
+
+
+def test_downtime_buys_the_draw_on_sale_and_no_closed_draw(player, scheduler, clock):
+    subscription = create_subscription(player)
+
+    scheduler.run_tick_at(clock.time + timedelta(days=10))
+
+    assert list_bought_draw_numbers(subscription) == [4]
+
+
+def test_player_is_told_of_a_draw_missed_in_downtime(player, scheduler, clock):
+    create_subscription(player)
+
+    scheduler.run_tick_at(clock.time + timedelta(days=10))
+
+    assert [n.title for n in list_notifications(player)] == [
+        "Your Big Six subscription missed a draw"
+    ]
+
+
+def test_weekly_subscription_keeps_its_weekday_after_downtime(player, scheduler, clock):
+    subscription = create_subscription(player, frequency=Frequency.WEEKLY, weekday="Sat")
+
+    scheduler.run_tick_at(clock.time + timedelta(days=14))
+
+    assert (list_bought_draw_numbers(subscription), subscription.next_draw_number) == ([], 6)
+
+
+def test_short_funds_set_the_status_and_send_a_push(scheduler, services):
+    player = create_player(balance_cents=0)
+    create_device(player)
+    subscription = create_subscription(player)
+
+    scheduler.open_next_draw()
+
+    assert subscription.status == SubscriptionStatus.INSUFFICIENT_FUNDS
+    assert [(message.kind, message.ref) for message in services.push_sender.messages] == [
+        (NotificationKind.INSUFFICIENT_FUNDS, str(subscription.id))
+    ]
+
+
+def test_refused_purchase_leaves_no_ticket(scheduler):
+    create_subscription(create_player(balance_cents=0))
+
+    scheduler.open_next_draw()
+
+    assert count_rows(Ticket) == 0
+
+
+def test_refusal_does_not_undo_the_rest_of_its_batch(player, scheduler):
+    subscription = create_subscription(player)
+    create_subscription(create_player(balance_cents=0))
+
+    scheduler.open_next_draw()
+
+    assert list_bought_draw_numbers(subscription) == [2]
+
+
+def test_unbroken_shortage_is_notified_once(scheduler, clock):
+    player = create_player(balance_cents=0)
+    create_subscription(player)
+    scheduler.open_next_draw()
+
+    scheduler.run_tick_at(clock.time + RETRY_INTERVAL)
+    scheduler.open_next_draw()
+
+    assert len(list_notifications(player)) == 1
+
+
+def test_new_shortage_after_a_purchase_is_notified_again(scheduler):
+    player = create_player(balance_cents=0)
+    create_subscription(player)
+    scheduler.open_next_draw()
+    credit_top_up(player, LINE_COST_CENTS)
+    scheduler.run_tick()
+
+    scheduler.open_next_draw()
+
+    assert len(list_notifications(player)) == 2
+
+
+def test_refused_subscription_is_not_due_before_its_retry(scheduler, clock):
+    create_subscription(create_player(balance_cents=0))
+    scheduler.open_next_draw()
+
+    clock.advance(minutes=59)
+
+    assert buy_next_batch() is False
+
+
+def test_last_retry_comes_shortly_before_close(scheduler):
+    player = create_player(balance_cents=0)
+    subscription = create_subscription(player)
+    draw = scheduler.open_next_draw()
+    scheduler.run_tick_at(draw.closes_at - timedelta(minutes=20))
+    add_funds(player.id, 5_00)
+
+    scheduler.run_tick_at(draw.closes_at - timedelta(minutes=4))
+
+    assert list_bought_draw_numbers(subscription) == [draw.number]
+
+
+def test_top_up_buys_the_ticket_without_a_tick(scheduler):
+    player = create_player(balance_cents=0)
+    subscription = create_subscription(player)
+    scheduler.open_next_draw()
+
+    credit_top_up(player, 5_00)
+    buy_player_tickets(player.id)
+
+    assert list_bought_draw_numbers(subscription) == [2]
+    assert (subscription.status, subscription.refusal) == (SubscriptionStatus.ACTIVE, None)
+
+
+def test_weekly_subscription_is_active_again_when_its_unpaid_draw_closes(scheduler):
+    player = create_player(balance_cents=0)
+    subscription = create_subscription(player, frequency=Frequency.WEEKLY, weekday="Sat")
+    scheduler.open_next_draw()
+
+    scheduler.open_next_draw()
+
+    assert (subscription.status, subscription.next_draw_number) == (SubscriptionStatus.ACTIVE, 4)
+
+
+def test_weekly_limit_stops_the_purchase_and_says_so(scheduler):
+    player = create_player(weekly_limit_cents=LINE_COST_CENTS - 1)
+    subscription = create_subscription(player)
+
+    scheduler.open_next_draw()
+
+    assert (count_rows(Ticket), subscription.refusal) == (0, Refusal.WEEKLY_LIMIT_EXCEEDED)
+    assert "over your weekly limit" in list_notifications(player)[0].body
+
+
+def test_self_exclusion_pauses_every_subscription_with_one_message(player, scheduler, clock):
+    subscriptions = [create_subscription(player), create_subscription(player, [THREE_MATCH_LINE])]
+    update_player(player, self_excluded_until=clock.time + timedelta(days=30))
+
+    scheduler.open_next_draw()
+
+    assert {(s.status, s.refusal) for s in subscriptions} == {
+        (SubscriptionStatus.PAUSED, Refusal.SELF_EXCLUDED)
+    }
+    assert [n.title for n in list_notifications(player)] == ["Your subscriptions are paused"]
+
+
+def test_nothing_is_bought_when_a_self_exclusion_ends(player, scheduler, clock):
+    create_subscription(player)
+    update_player(player, self_excluded_until=clock.time + timedelta(days=30))
+    scheduler.open_next_draw()
+
+    scheduler.run_tick_at(clock.time + timedelta(days=40))
+
+    assert count_rows(Ticket) == 0
+
+
+def test_closed_account_has_its_subscription_cancelled(player, scheduler, clock):
+    subscription = create_subscription(player)
+    update_player(player, closed_at=clock.time)
+
+    scheduler.open_next_draw()
+
+    assert (count_rows(Ticket), subscription.status) == (0, SubscriptionStatus.CANCELLED)
+
+
+def test_pausing_keeps_the_bought_ticket_and_stops_the_next(player, scheduler):
+    subscription = create_subscription(player)
+    scheduler.open_next_draw()
+
+    service.pause_subscription(player.id, subscription.id)
+    scheduler.open_next_draw()
+
+    assert list_bought_draw_numbers(subscription) == [2]
+
+
+def test_resuming_takes_effect_from_the_next_draw_to_open(player, scheduler):
+    subscription = create_subscription(player)
+    service.pause_subscription(player.id, subscription.id)
+    scheduler.open_next_draw()
+
+    service.resume_subscription(player.id, subscription.id)
+    scheduler.run_tick()
+    scheduler.open_next_draw()
+
+    assert list_bought_draw_numbers(subscription) == [3]
+
+
+def test_purchase_follows_when_suspended_sales_restart(player, scheduler, session):
+    subscription = create_subscription(player)
+    session.add(SalesSuspension(game=GameCode.MAIN))
+    scheduler.open_next_draw()
+    bought_while_suspended = list_bought_draw_numbers(subscription)
+
+    session.execute(delete(SalesSuspension))
+    scheduler.run_tick()
+
+    assert (bought_while_suspended, list_bought_draw_numbers(subscription)) == ([], [2])
