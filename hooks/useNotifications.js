@@ -1,18 +1,17 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useIsSignedIn } from '../state/session';
 import { usePagedQuery } from './usePagedQuery';
+import { PLAYER_KEY, usePlayer } from './usePlayer';
 import { usePlayerQuery } from './usePlayerQuery';
 import { useServices } from './useServices';
 
 const INBOX_KEY = ['notifications', 'inbox'];
-const LIST_KEY = [...INBOX_KEY, 'list'];
-const UNREAD_COUNT_KEY = [...INBOX_KEY, 'unreadCount'];
 const PREFERENCES_KEY = ['notifications', 'preferences'];
 
 export function useNotifications() {
   const { api } = useServices();
   return usePagedQuery({
-    queryKey: LIST_KEY,
+    queryKey: INBOX_KEY,
     enabled: useIsSignedIn(),
     fetchPage: (cursor) => api.GET('/notifications', { params: { query: { cursor } } }),
   });
@@ -20,19 +19,17 @@ export function useNotifications() {
 
 /** Returns 0 until the count is known. */
 export function useUnreadCount() {
-  const { api } = useServices();
-  const query = usePlayerQuery({
-    queryKey: UNREAD_COUNT_KEY,
-    queryFn: () => api.GET('/notifications/unread-count'),
-  });
-  return query.data?.unreadCount ?? 0;
+  return usePlayer().data?.unreadNotificationCount ?? 0;
 }
 
 function useInboxMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: INBOX_KEY }),
+    onSuccess: () =>
+      Promise.all(
+        [INBOX_KEY, PLAYER_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+      ),
   });
 }
 

@@ -1,9 +1,9 @@
 import SpendDialogHost from '../components/spending/SpendDialogHost';
 import { useFavourites } from '../hooks/useFavourites';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { useScanSync } from '../hooks/useScans';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useScanSync } from '../hooks/useScans';
 import { useSignInRedirect } from '../hooks/useSignInRedirect';
 
 /** Hosts the hooks and dialogs that run whichever screen is open. It can use `useNavigation`. */

@@ -6,7 +6,7 @@ const STATE_KEY = 'fantail.dev.push';
 const TAP_EVENT_TYPE = 'fantail.dev.notificationTap';
 
 const DEFAULT_STATE = {
-  permission: 'granted',
+  permission: 'undetermined',
   permissionAfterRequest: 'granted',
   token: null,
   preferences: null,

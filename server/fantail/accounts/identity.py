@@ -12,6 +12,7 @@ from fantail.accounts.models import Player, RejectionReason
 from fantail.accounts.service import lock_open_player
 from fantail.database import get_session
 from fantail.errors import ServiceError
+from fantail.notifications.models import NotificationKind
 from fantail.notifications.service import add_notification
 from fantail.services import get_current_time, get_settings
 
@@ -65,7 +66,9 @@ def verify_identity(player_id: int, *, require_document: bool = True) -> None:
     delete_document(player)
     player.verified = True
     player.identity_rejection_reason = None
-    add_notification(player_id, "identity", "You're verified", "We've checked your identity.")
+    add_notification(
+        player_id, NotificationKind.IDENTITY, "You're verified", "We've checked your identity."
+    )
 
 
 def reject_identity(player_id: int, reason: RejectionReason) -> None:
@@ -78,7 +81,7 @@ def reject_identity(player_id: int, reason: RejectionReason) -> None:
     player.identity_rejection_reason = reason
     add_notification(
         player_id,
-        "identity",
+        NotificationKind.IDENTITY,
         "We couldn't verify your ID",
         "See why, and send another photo.",
     )

@@ -8,6 +8,7 @@ from marshmallow import ValidationError, fields, validate
 
 from fantail.accounts.models import IdentityStatus, Player, PlayerStatus, RejectionReason
 from fantail.api.schemas import ApiSchema, Id, Text
+from fantail.notifications.service import count_unread
 from fantail.services import get_current_time, get_settings
 
 MIN_PASSWORD_LENGTH = 8
@@ -164,6 +165,9 @@ class PlayerSchema(ApiSchema):
     pending_weekly_spend_limit = fields.Nested(PendingLimitSchema, required=True, allow_none=True)
     self_excluded_until = fields.DateTime(required=True, allow_none=True)
     created_at = fields.DateTime(required=True)
+    unread_notification_count = fields.Function(
+        lambda player: count_unread(player.id), required=True, metadata={"type": "integer"}
+    )
 
     def get_attribute(self, obj: Player, attr: str, default: Any) -> Any:
         match attr:

@@ -33,7 +33,7 @@ from fantail.notifications.models import (
     PushDevice,
     ResultAnnouncement,
 )
-from fantail.notifications.service import DEFAULT_PUSH_LIFETIME
+from fantail.notifications.service import DEFAULT_PUSH_LIFETIME, INBOX_RESOURCES
 from fantail.notifications.wording import format_close_time, format_day, format_jackpot
 from fantail.services import get_current_time
 from fantail.settlement.models import Settlement
@@ -152,4 +152,4 @@ def _insert_notifications(
     statement = insert(Notification).from_select(list(columns), rows)
     connection = get_session().connection()
     if connection.execute(statement.execution_options(preserve_rowcount=True)).rowcount:
-        queue_refresh(["notifications"])
+        queue_refresh(INBOX_RESOURCES)

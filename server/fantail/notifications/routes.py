@@ -13,7 +13,6 @@ from fantail.notifications.schemas import (
     NotificationPageSchema,
     NotificationPreferenceSchema,
     PushDeviceSchema,
-    UnreadCountSchema,
 )
 from fantail.pagination import Page
 
@@ -27,14 +26,6 @@ blueprint = Blueprint("notifications", __name__, description="The inbox, reminde
 def list_notifications(query: dict[str, Any], player_id: int) -> Page[Notification]:
     """List the player's messages, newest first."""
     return service.list_notifications(player_id, **query)
-
-
-@blueprint.get("/notifications/unread-count")
-@require_player
-@blueprint.response(200, UnreadCountSchema)
-def count_unread(player_id: int) -> dict[str, int]:
-    """Count the player's unread messages."""
-    return {"unread_count": service.count_unread(player_id)}
 
 
 @blueprint.post("/notifications/<id:notification_id>/read")

@@ -22,10 +22,6 @@ class NotificationPageSchema(PageSchema):
     items = fields.List(fields.Nested(NotificationSchema), required=True)
 
 
-class UnreadCountSchema(ApiSchema):
-    unread_count = fields.Integer(required=True)
-
-
 class MarkAllReadSchema(ApiSchema):
     through_id = Id(required=True, metadata={"description": "Later messages stay unread."})
 

@@ -25,6 +25,8 @@ DEFAULT_PUSH_LIFETIME = timedelta(days=2)
 INBOX_RETENTION = timedelta(days=90)
 PURGE_BATCH_SIZE = 1_000
 MAX_DEVICE_COUNT = 10
+# The unread count is a field of the player.
+INBOX_RESOURCES = ("notifications", "player")
 
 
 def add_notification(
@@ -50,7 +52,7 @@ def add_notification(
             push_expires_at=push_expires_at or now + DEFAULT_PUSH_LIFETIME,
         )
     )
-    queue_refresh(["notifications"], player_id)
+    queue_refresh(INBOX_RESOURCES, player_id)
 
 
 def list_notifications(player_id: int, cursor: int | None, limit: int) -> Page[Notification]:
@@ -69,7 +71,7 @@ def mark_read(player_id: int, notification_id: int) -> None:
     if notification is None:
         raise NotFoundError("notification", notification_id)
     notification.read_at = notification.read_at or get_current_time()
-    queue_refresh(["notifications"], player_id)
+    queue_refresh(INBOX_RESOURCES, player_id)
 
 
 def mark_all_read(player_id: int, through_id: int) -> None:
@@ -79,7 +81,7 @@ def mark_all_read(player_id: int, through_id: int) -> None:
         .where(Notification.id <= through_id)
         .values(read_at=get_current_time())
     )
-    queue_refresh(["notifications"], player_id)
+    queue_refresh(INBOX_RESOURCES, player_id)
 
 
 def purge_old_notifications() -> None:

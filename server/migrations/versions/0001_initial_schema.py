@@ -145,6 +145,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_table(
+        "push_backoffs",
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("retry_at", name=op.f("pk_push_backoffs")),
+    )
+    op.create_table(
         "sales_suspensions",
         sa.Column(
             "game",
@@ -224,13 +229,54 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_favourites_player_id"), "favourites", ["player_id"], unique=False)
     op.create_table(
+        "notification_preferences",
+        sa.Column("player_id", sa.BigInteger(), nullable=False),
+        sa.Column("jackpot_reminder", sa.Boolean(), nullable=False),
+        sa.Column("lead_hours", sa.BigInteger(), nullable=False),
+        sa.Column("reminded_draw_number", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "lead_hours IN (2, 6, 24)", name=op.f("ck_notification_preferences_lead_hours")
+        ),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_notification_preferences_player_id")
+        ),
+        sa.PrimaryKeyConstraint("player_id", name=op.f("pk_notification_preferences")),
+    )
+    op.create_index(
+        op.f("ix_notification_preferences_lead_hours_reminded_draw_number"),
+        "notification_preferences",
+        ["lead_hours", "reminded_draw_number"],
+        unique=False,
+        postgresql_where=sa.text("jackpot_reminder"),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("player_id", sa.BigInteger(), nullable=False),
-        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "jackpot_reminder",
+                "results_ready",
+                "insufficient_funds",
+                "subscription_stopped",
+                "identity",
+                "bank_account",
+                "topup",
+                "withdrawal",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref", sa.Text(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_pending", sa.Boolean(), nullable=False),
+        sa.Column("push_expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["player_id"], ["players.id"], name=op.f("fk_notifications_player_id")
         ),
@@ -238,6 +284,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_notifications_player_id_id"), "notifications", ["player_id", "id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_push_pending",
+        "notifications",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("push_pending"),
     )
     op.create_table(
         "password_resets",
@@ -264,6 +317,14 @@ def upgrade() -> None:
         op.f("ix_player_sessions_player_id"), "player_sessions", ["player_id"], unique=False
     )
     op.create_table(
+        "result_announcements",
+        sa.Column("draw_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["draw_id"], ["draws.id"], name=op.f("fk_result_announcements_draw_id")
+        ),
+        sa.PrimaryKeyConstraint("draw_id", name=op.f("pk_result_announcements")),
+    )
+    op.create_table(
         "result_entries",
         sa.Column("draw_id", sa.Text(), nullable=False),
         sa.Column("operator", sa.Text(), nullable=False),
@@ -285,6 +346,88 @@ def upgrade() -> None:
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["draw_id"], ["draws.id"], name=op.f("fk_settlements_draw_id")),
         sa.PrimaryKeyConstraint("draw_id", name=op.f("pk_settlements")),
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("player_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "game",
+            sa.Enum(
+                "main",
+                "bonus",
+                "order",
+                "keno",
+                "target",
+                name="gamecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lines", sa.LargeBinary(), nullable=False),
+        sa.Column("with_bonus", sa.Boolean(), nullable=False),
+        sa.Column(
+            "frequency",
+            sa.Enum("everyDraw", "weekly", name="frequency", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("weekday", sa.Text(), nullable=True),
+        sa.Column("close_time", sa.Time(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "paused",
+                "insufficientFunds",
+                "cancelled",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("next_draw_number", sa.BigInteger(), nullable=True),
+        sa.Column("attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "refusal",
+            sa.Enum(
+                "insufficient_funds",
+                "weekly_limit_exceeded",
+                "self_excluded",
+                "unverified",
+                "account_closed",
+                "sales_suspended",
+                name="refusal",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("ticket_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(frequency = 'weekly') = (weekday IS NOT NULL AND close_time IS NOT NULL)",
+            name=op.f("ck_subscriptions_weekly_draw"),
+        ),
+        sa.CheckConstraint(
+            "(next_draw_number IS NULL) = (status IN ('paused', 'cancelled'))",
+            name=op.f("ck_subscriptions_next_draw"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_subscriptions_player_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_game_next_draw_number_attempt_at"),
+        "subscriptions",
+        ["game", "next_draw_number", "attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_draw_number IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_player_id_id"), "subscriptions", ["player_id", "id"], unique=False
     )
     op.create_table(
         "terminals",
@@ -312,6 +455,30 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["player_id"], ["players.id"], name=op.f("fk_wallets_player_id")),
         sa.PrimaryKeyConstraint("player_id", name=op.f("pk_wallets")),
     )
+    op.create_table(
+        "push_devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("player_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_push_devices_player_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["player_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_push_devices_session_id")),
+    )
+    op.create_index(op.f("ix_push_devices_player_id"), "push_devices", ["player_id"], unique=False)
     op.create_table(
         "settlement_batches",
         sa.Column("draw_id", sa.Text(), nullable=False),
@@ -486,9 +653,28 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("in_person AND paid_at IS NULL"),
     )
+    op.create_table(
+        "subscription_tickets",
+        sa.Column("subscription_id", sa.BigInteger(), nullable=False),
+        sa.Column("draw_number", sa.BigInteger(), nullable=False),
+        sa.Column("ticket_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"],
+            ["subscriptions.id"],
+            name=op.f("fk_subscription_tickets_subscription_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_subscription_tickets_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "subscription_id", "draw_number", name=op.f("pk_subscription_tickets")
+        ),
+        sa.UniqueConstraint("ticket_id", name=op.f("uq_subscription_tickets_ticket_id")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("subscription_tickets")
     op.drop_index(
         op.f("ix_prizes_expires_at"),
         table_name="prizes",
@@ -522,21 +708,43 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tickets_game_last_draw_number"), table_name="tickets")
     op.drop_table("tickets")
     op.drop_table("settlement_batches")
+    op.drop_index(op.f("ix_push_devices_player_id"), table_name="push_devices")
+    op.drop_table("push_devices")
     op.drop_table("wallets")
     op.drop_table("terminals")
+    op.drop_index(op.f("ix_subscriptions_player_id_id"), table_name="subscriptions")
+    op.drop_index(
+        op.f("ix_subscriptions_game_next_draw_number_attempt_at"),
+        table_name="subscriptions",
+        postgresql_where=sa.text("next_draw_number IS NOT NULL"),
+    )
+    op.drop_table("subscriptions")
     op.drop_table("settlements")
     op.drop_table("result_entries")
+    op.drop_table("result_announcements")
     op.drop_index(op.f("ix_player_sessions_player_id"), table_name="player_sessions")
     op.drop_table("player_sessions")
     op.drop_table("password_resets")
+    op.drop_index(
+        "ix_notifications_push_pending",
+        table_name="notifications",
+        postgresql_where=sa.text("push_pending"),
+    )
     op.drop_index(op.f("ix_notifications_player_id_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        op.f("ix_notification_preferences_lead_hours_reminded_draw_number"),
+        table_name="notification_preferences",
+        postgresql_where=sa.text("jackpot_reminder"),
+    )
+    op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_favourites_player_id"), table_name="favourites")
     op.drop_table("favourites")
     op.drop_index(op.f("ix_winning_lines_draw_id_batch_index"), table_name="winning_lines")
     op.drop_table("winning_lines")
     op.drop_table("stores")
     op.drop_table("sales_suspensions")
+    op.drop_table("push_backoffs")
     op.drop_index(
         op.f("ix_players_email"),
         table_name="players",

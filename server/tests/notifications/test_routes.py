@@ -7,7 +7,7 @@ from tests.notifications.factories import create_device, create_notification, li
 
 
 def get_unread_count(client, player):
-    return client.get("/notifications/unread-count", headers=player.headers).json["unreadCount"]
+    return client.get("/me", headers=player.headers).json["unreadNotificationCount"]
 
 
 def put_device(client, player, token):
