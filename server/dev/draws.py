@@ -77,8 +77,10 @@ def publish_closed_draws() -> None:
 def settle_draws() -> None:
     """Settle every published draw. A Celery worker may take some of the steps."""
     while draw_ids := list_unsettled_draw_ids():
-        step_counts = [advance_settlement(draw_id) for draw_id in draw_ids]
-        if not any(step_counts) and list_unsettled_draw_ids() == draw_ids:
+        for draw_id in draw_ids:
+            while advance_settlement(draw_id):
+                pass
+        if list_unsettled_draw_ids() == draw_ids:
             time.sleep(SETTLEMENT_POLL_SECONDS)
 
 

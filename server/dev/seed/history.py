@@ -18,6 +18,8 @@ from fantail.terminal.keys import create_terminal
 from tests.fakes.clock import FakeClock
 
 HISTORY_DURATION = timedelta(weeks=4)
+# Keno has four draws a day.
+KENO_HISTORY_DURATION = timedelta(days=10)
 FIRST_DRAW_NUMBERS = {GameCode.MAIN: 2193, GameCode.KENO: 24_310, GameCode.TARGET: 5_870}
 
 
@@ -26,7 +28,9 @@ def seed_history(clock: FakeClock) -> None:
     clock.time = start_time = now - HISTORY_DURATION
     context = _create_context(clock)
     for game in LEADING_GAMES:
+        clock.time = now - (KENO_HISTORY_DURATION if game == GameCode.KENO else HISTORY_DURATION)
         extend_schedule(game, FIRST_DRAW_NUMBERS[game])
+    clock.time = start_time
     add_funds(context.player_id, 50_00)
 
     # The first draw is held over a year ago, so that its prizes have expired.

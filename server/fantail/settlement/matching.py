@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from typing import Any, cast
 
 from psycopg import Connection
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import BigInteger, ColumnElement, and_, func, select
 
 from fantail.database import get_session
 from fantail.draws.models import Draw, format_draw_id
@@ -31,7 +31,7 @@ def build_entry_condition(draw: Draw) -> ColumnElement[bool]:
 
 def list_ticket_id_ranges(draw: Draw, batch_size: int) -> list[tuple[int, int]]:
     """Return the first and last id of each run of `batch_size` tickets in `draw`."""
-    batch_index = (func.row_number().over(order_by=Ticket.id) - 1).op("/")(batch_size)
+    batch_index = (func.row_number(type_=BigInteger).over(order_by=Ticket.id) - 1) // batch_size
     entries = (
         select(Ticket.id, batch_index.label("batch_index"))
         .where(build_entry_condition(draw))

@@ -22,10 +22,14 @@ from fantail.settlement.payment import pay_batch
 
 
 def list_unsettled_draw_ids() -> Sequence[str]:
-    statement = select(Draw.id).where(
-        Draw.game.in_(TICKET_GAME_CODES), Draw.status == DrawStatus.DRAWN
+    """Return each game's earliest published and unsettled draw, since draws settle in order."""
+    statement = (
+        select(Draw.game, func.min(Draw.number))
+        .where(Draw.game.in_(TICKET_GAME_CODES), Draw.status == DrawStatus.DRAWN)
+        .group_by(Draw.game)
+        .order_by(Draw.game)
     )
-    return get_session().scalars(statement.order_by(Draw.number)).all()
+    return [format_draw_id(game, number) for game, number in get_session().execute(statement)]
 
 
 def advance_settlement(draw_id: str) -> int:
