@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 
 import { GAMES } from '../../constants/games';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFavouriteActions } from '../../hooks/useFavouriteActions';
 import { useSaveFavourite } from '../../hooks/useFavourites';
 import { useLineEditor } from '../../hooks/useLineEditor';
 import { getErrorMessage } from '../../services/api/errorMessages';
@@ -25,6 +24,7 @@ import {
 } from '../ui';
 import OwnershipNotice from './OwnershipNotice';
 import PaperPreview from './PaperPreview';
+import { useFavouriteActions } from './useFavouriteActions';
 
 /** The editor's whole screen. `favourite` is a saved one, or the `game` and any lines of a new one. */
 export default function FavouriteForm({ favourite }) {

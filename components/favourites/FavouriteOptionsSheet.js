@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useFavouriteActions } from '../../hooks/useFavouriteActions';
 import { formatFavouriteTitle, getSelection } from '../../utils/favourites';
 import { BottomSheet, ListCard, ListRow } from '../ui';
+import { useFavouriteActions } from './useFavouriteActions';
 
 /** Visible while `favourite` is not null. */
 export default function FavouriteOptionsSheet({ favourite, onClose }) {

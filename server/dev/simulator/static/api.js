@@ -21,7 +21,11 @@ let terminalKey = '';
 async function sendRequest(path, body, headers = {}) {
   const response = await fetch(path, {
     method: body ? 'POST' : 'GET',
-    headers: { Authorization: `Bearer ${terminalKey}`, 'Content-Type': 'application/json', ...headers },
+    headers: {
+      Authorization: `Bearer ${terminalKey}`,
+      'Content-Type': 'application/json',
+      ...headers,
+    },
     body: body && JSON.stringify(body),
   }).catch(() => {
     throw new Error('The server didn’t answer. Check that it is running, then try again.');

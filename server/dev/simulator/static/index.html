@@ -24,7 +24,14 @@
           <video id="webcam" muted playsinline hidden aria-label="Webcam preview"></video>
           <label for="store-code">Store code</label>
           <div class="row">
-            <input id="store-code" placeholder="Scan or paste" autocomplete="off" spellcheck="false" required autofocus />
+            <input
+              id="store-code"
+              placeholder="Scan or paste"
+              autocomplete="off"
+              spellcheck="false"
+              required
+              autofocus
+            />
             <button class="primary">Get quote</button>
           </div>
           <div class="row">
@@ -56,7 +63,10 @@
 
         <form id="draw-form" class="card">
           <h2>Run the draw</h2>
-          <p class="hint">Closes and settles the next draw of the printed ticket’s game, for everyone on this server.</p>
+          <p class="hint">
+            Closes and settles the next draw of the printed ticket’s game, for everyone on this
+            server.
+          </p>
           <fieldset id="draw-fields" disabled>
             <label for="draw-outcome">Result</label>
             <div class="row">
@@ -105,7 +115,9 @@
 
       <section id="tickets" class="card" aria-labelledby="tickets-heading">
         <h2 id="tickets-heading">Tickets to scan</h2>
-        <p class="hint">Sold by this terminal. Choose one to reprint it, then scan it with the app.</p>
+        <p class="hint">
+          Sold by this terminal. Choose one to reprint it, then scan it with the app.
+        </p>
         <ul id="ticket-list"></ul>
         <p class="status" role="status"></p>
       </section>

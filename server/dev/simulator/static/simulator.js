@@ -1,6 +1,13 @@
 import * as api from './api.js';
 import { chooseDrawNumbers } from './drawNumbers.js';
-import { formatCents, getElement, showPaperTicket, showQuote, showStatus, showTicketList } from './view.js';
+import {
+  formatCents,
+  getElement,
+  showPaperTicket,
+  showQuote,
+  showStatus,
+  showTicketList,
+} from './view.js';
 import { readQrCode } from './webcam.js';
 
 const MAX_DRAW_COUNT = 10;
@@ -116,15 +123,24 @@ async function cancelTicket() {
 async function runDraw() {
   // Exact Four is drawn as part of Big Six.
   const game = state.ticket.game === 'order' ? 'main' : state.ticket.game;
-  const draw = await api.runDraw(game, chooseDrawNumbers(state.ticket, getElement('draw-outcome').value));
+  const draw = await api.runDraw(
+    game,
+    chooseDrawNumbers(state.ticket, getElement('draw-outcome').value),
+  );
   await refreshSetup();
   return `Draw ${draw.number} is settled: ${draw.result.join(', ')}.`;
 }
 
 async function payPrize() {
-  const claim = await api.claimPrizes(getElement('serial').value, getElement('validation-code').value);
+  const claim = await api.claimPrizes(
+    getElement('serial').value,
+    getElement('validation-code').value,
+  );
   await refreshSetup();
-  const remainder = claim.claimInPersonCents > 0 ? ` They claim another ${formatCents(claim.claimInPersonCents)} in person.` : '';
+  const remainder =
+    claim.claimInPersonCents > 0
+      ? ` They claim another ${formatCents(claim.claimInPersonCents)} in person.`
+      : '';
   return `Pay the customer ${formatCents(claim.paidCents)}.${remainder}`;
 }
 
@@ -137,7 +153,9 @@ handleSubmit('printer-form', cancelTicket);
 handleSubmit('draw-form', runDraw);
 handleSubmit('claim-form', payPrize);
 getElement('toggle-webcam').addEventListener('click', toggleWebcam);
-getElement('use-sample-code').addEventListener('click', () => submitStoreCode(state.sampleStoreCode));
+getElement('use-sample-code').addEventListener('click', () =>
+  submitStoreCode(state.sampleStoreCode),
+);
 getElement('print-ticket').addEventListener('click', () => window.print());
 getElement('draw-count').addEventListener('change', () =>
   runAction(getElement('sell-form'), () => loadQuote(state.sale.order.storeCode)),

@@ -30,7 +30,9 @@ async function openWebcam() {
   try {
     return await navigator.mediaDevices.getUserMedia({ video: { width: { ideal: 1280 } } });
   } catch (cause) {
-    throw new Error('The webcam isn’t available. Allow it on localhost, or paste the code.', { cause });
+    throw new Error('The webcam isn’t available. Allow it on localhost, or paste the code.', {
+      cause,
+    });
   }
 }
 

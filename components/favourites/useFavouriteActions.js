@@ -1,7 +1,11 @@
-import { showToast } from '../components/ui';
-import { getErrorMessage } from '../services/api/errorMessages';
-import { getSelection } from '../utils/favourites';
-import { useDeleteFavourite, useRestoreFavourite, useSaveFavourite } from './useFavourites';
+import { showToast } from '../ui';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { getSelection } from '../../utils/favourites';
+import {
+  useDeleteFavourite,
+  useRestoreFavourite,
+  useSaveFavourite,
+} from '../../hooks/useFavourites';
 
 /**
  * Changes that report their outcome in a toast. They await `mutateAsync`, because the callbacks of
