@@ -8,11 +8,6 @@ export function canPrintName(game) {
   return PRINT_NAME_GAMES.includes(game);
 }
 
-/** Returns the params that open Buy or NewSubscription with the favourite's numbers. */
-export function getSelection({ game, lines, withBonus }) {
-  return { game, lines, withBonus };
-}
-
 /** Returns the print name, or something else that tells the favourite from its neighbours. */
 export function formatFavouriteTitle({ game, lines, printName, createdAt }) {
   if (printName) return printName;

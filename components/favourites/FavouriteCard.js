@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../styles/theme';
-import { formatFavouriteTitle, getSelection } from '../../utils/favourites';
+import { formatFavouriteTitle } from '../../utils/favourites';
+import { getSelection } from '../../utils/tickets';
 import { Button, ButtonRow, IconButton, TicketCard, Touchable } from '../ui';
 import FavouriteSummary from './FavouriteSummary';
 

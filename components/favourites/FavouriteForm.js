@@ -7,8 +7,8 @@ import { useSaveFavourite } from '../../hooks/useFavourites';
 import { useLineEditor } from '../../hooks/useLineEditor';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useIsSignedIn } from '../../state/session';
-import { playHaptic } from '../../utils/haptics';
 import { canPrintName } from '../../utils/favourites';
+import { playHaptic } from '../../utils/haptics';
 import { checkPrintName, MAX_PRINT_NAME_LENGTH } from '../../utils/printName';
 import { BonusSwitchRow, LineListEditor } from '../lines';
 import {
@@ -17,6 +17,7 @@ import {
   FieldError,
   IconButton,
   ListCard,
+  ListRow,
   OfflineNotice,
   Screen,
   showToast,
@@ -56,11 +57,12 @@ export default function FavouriteForm({ favourite }) {
 
   function saveFavourite() {
     setHasSubmitted(true);
-    if (nameError) return nameInputRef.current.focus();
-    if (!editor.isValid) return;
-    if (!isSignedIn) return navigation.navigate('SignIn');
+    if (nameError) nameInputRef.current.focus();
+    if (nameError || !editor.isValid) return;
+
     const { lines, withBonus } = editor;
-    saving.mutate({ id, game, lines, withBonus, printName }, { onSuccess: handleSaved });
+    if (!isSignedIn) navigation.navigate('SignIn');
+    else saving.mutate({ id, game, lines, withBonus, printName }, { onSuccess: handleSaved });
   }
 
   async function handleDelete() {
@@ -93,7 +95,7 @@ export default function FavouriteForm({ favourite }) {
       footer={footer}
     >
       <OfflineNotice message="You can save once you’re back online." />
-      {canPrintName(game) && (
+      {canPrintName(game) ? (
         <>
           <TextField
             ref={nameInputRef}
@@ -115,6 +117,15 @@ export default function FavouriteForm({ favourite }) {
             printName={nameError ? null : printName}
           />
         </>
+      ) : (
+        <ListCard>
+          <ListRow
+            icon={GAMES[game].icon}
+            iconColor={GAMES[game].color}
+            title={GAMES[game].name}
+            subtitle="Tickets for this game print without a name."
+          />
+        </ListCard>
       )}
       <LineListEditor editor={editor} />
       {game === 'main' && (

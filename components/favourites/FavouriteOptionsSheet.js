@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { formatFavouriteTitle, getSelection } from '../../utils/favourites';
+import { formatFavouriteTitle } from '../../utils/favourites';
+import { getSelection } from '../../utils/tickets';
 import { BottomSheet, ListCard, ListRow } from '../ui';
 import { useFavouriteActions } from './useFavouriteActions';
 

@@ -1,6 +1,6 @@
 import { showToast } from '../ui';
 import { getErrorMessage } from '../../services/api/errorMessages';
-import { getSelection } from '../../utils/favourites';
+import { getSelection } from '../../utils/tickets';
 import {
   useDeleteFavourite,
   useRestoreFavourite,

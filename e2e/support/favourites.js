@@ -1,4 +1,5 @@
 import { API_URL } from './environment';
+import { createTerminalClient, getNextDraw } from './server';
 
 export const SIMULATOR_URL = `${API_URL}/dev/terminal`;
 
@@ -30,4 +31,10 @@ export async function enterStoreCode(page, storeCode) {
   await page.getByText('Harbour Books, Dunedin').first().waitFor();
   await page.getByLabel('Store code').fill(storeCode);
   await page.getByLabel('Store code').press('Enter');
+}
+
+/** Sells a Big Six store code for the open draw. */
+export async function sellStoreCode(storeCode) {
+  const { id: drawId } = await getNextDraw('main');
+  return createTerminalClient().post('/terminal/tickets', { storeCode, drawId });
 }

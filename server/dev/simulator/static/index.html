@@ -20,7 +20,10 @@
       <div class="steps">
         <form id="read-form" class="card">
           <h2>Read the customer’s code</h2>
-          <p class="hint">In the app, open Favourites and choose Show in store.</p>
+          <p class="hint">
+            In the app, open Favourites and choose Show in store. Scan the code, or paste a
+            screenshot of it.
+          </p>
           <video id="webcam" muted playsinline hidden aria-label="Webcam preview"></video>
           <label for="store-code">Store code</label>
           <div class="row">
@@ -36,6 +39,8 @@
           </div>
           <div class="row">
             <button id="toggle-webcam" type="button">Use webcam</button>
+            <button id="open-image" type="button">Open an image</button>
+            <input id="image-file" type="file" accept="image/png, image/jpeg" hidden />
             <button id="use-sample-code" type="button">Use a sample code</button>
           </div>
           <p class="status" role="status"></p>

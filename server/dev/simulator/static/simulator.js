@@ -8,7 +8,7 @@ import {
   showStatus,
   showTicketList,
 } from './view.js';
-import { readQrCode } from './webcam.js';
+import { readImage, readWebcam } from './qrReader.js';
 
 const MAX_DRAW_COUNT = 10;
 
@@ -69,6 +69,15 @@ function submitStoreCode(storeCode) {
   getElement('read-form').requestSubmit();
 }
 
+async function openImage(file) {
+  const text = await readImage(file);
+  if (text) {
+    submitStoreCode(text);
+  } else {
+    showStatus(getElement('read-form'), 'There’s no readable code in that image.', true);
+  }
+}
+
 async function toggleWebcam() {
   if (state.webcamController) {
     state.webcamController.abort();
@@ -77,7 +86,7 @@ async function toggleWebcam() {
   state.webcamController = new AbortController();
   getElement('toggle-webcam').textContent = 'Stop webcam';
   try {
-    const text = await readQrCode(getElement('webcam'), state.webcamController.signal);
+    const text = await readWebcam(getElement('webcam'), state.webcamController.signal);
     if (text) {
       submitStoreCode(text);
     }
@@ -156,6 +165,16 @@ getElement('toggle-webcam').addEventListener('click', toggleWebcam);
 getElement('use-sample-code').addEventListener('click', () =>
   submitStoreCode(state.sampleStoreCode),
 );
+getElement('open-image').addEventListener('click', () => getElement('image-file').click());
+getElement('image-file').addEventListener('change', ({ target }) => {
+  openImage(target.files[0]);
+  target.value = '';
+});
+document.addEventListener('paste', ({ clipboardData }) => {
+  if (clipboardData.files.length > 0) {
+    openImage(clipboardData.files[0]);
+  }
+});
 getElement('print-ticket').addEventListener('click', () => window.print());
 getElement('draw-count').addEventListener('change', () =>
   runAction(getElement('sell-form'), () => loadQuote(state.sale.order.storeCode)),

@@ -1,21 +1,29 @@
 /* global ZXingWASM */
 
 const FRAME_INTERVAL_MS = 150;
-const ZXING_OVERRIDES = { locateFile: () => '/dev/terminal/packages/zxing-reader.wasm' };
+
+// Without the override, the reader downloads its WebAssembly from a CDN.
+ZXingWASM.prepareZXingModule({
+  overrides: { locateFile: () => '/dev/terminal/packages/zxing-reader.wasm' },
+});
+
+/** Resolves to the text of the QR code in an image file or ImageData, or to null. */
+export async function readImage(image) {
+  const [barcode] = await ZXingWASM.readBarcodes(image, { formats: ['QRCode'] });
+  return barcode?.text || null;
+}
 
 /** Shows the webcam in `video` until it sees a QR code. Resolves to null if `signal` aborts. */
-export async function readQrCode(video, signal) {
-  // Without the override, the reader downloads its WebAssembly from a CDN.
-  ZXingWASM.prepareZXingModule({ overrides: ZXING_OVERRIDES });
+export async function readWebcam(video, signal) {
   const stream = await openWebcam();
   try {
     video.srcObject = stream;
     video.hidden = false;
     await video.play();
     while (!signal.aborted) {
-      const [barcode] = await ZXingWASM.readBarcodes(captureFrame(video), { formats: ['QRCode'] });
-      if (barcode) {
-        return barcode.text;
+      const text = await readImage(captureFrame(video));
+      if (text) {
+        return text;
       }
       await new Promise((resolve) => setTimeout(resolve, FRAME_INTERVAL_MS));
     }
