@@ -21,7 +21,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['server/', 'dist/', '**/.expo/', 'services/api/schema.d.ts']),
+  globalIgnores(['server/.venv/', 'dist/', '**/.expo/', 'services/api/schema.d.ts']),
   expoConfig,
   {
     rules: {

@@ -52,7 +52,8 @@ function shouldPersistQuery({ queryKey, state }) {
   return (
     PERSISTED_RESOURCES.includes(queryKey[0]) &&
     state.data !== undefined &&
-    Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS
+    // A store code never expires, and must open in a store however long the app has been closed.
+    (queryKey[0] === 'favourites' || Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS)
   );
 }
 
@@ -68,6 +69,7 @@ function truncatePages(data) {
 /** Restores each query without its last error, and stale, so that it is shown and refetched. */
 function deserializeCache(text) {
   const cache = JSON.parse(text);
+  cache.clientState.queries = cache.clientState.queries.filter(shouldPersistQuery);
   for (const { state } of cache.clientState.queries) {
     Object.assign(state, { status: 'success', error: null, isInvalidated: true });
   }
@@ -84,7 +86,8 @@ export function createPersistOptions({ queryClient, storage }) {
       deserialize: deserializeCache,
     }),
     buster: CACHE_VERSION,
-    maxAge: MAX_CACHE_AGE_MS,
+    // Age is limited for each query, by shouldPersistQuery.
+    maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: shouldPersistQuery,
       shouldDehydrateMutation: () => false,

@@ -53,6 +53,22 @@ describe('persisted cache', () => {
     expect(restoredClient.getQueryData(['stores'])).toEqual(['store-1']);
   });
 
+  it('drops a query after 30 days', async () => {
+    queryClient.setQueryData(['stores'], ['store-1']);
+
+    const restoredClient = await restartApp(31 * DAY_MS);
+
+    expect(restoredClient.getQueryData(['stores'])).toBeUndefined();
+  });
+
+  it('keeps favourites for a year', async () => {
+    queryClient.setQueryData(['favourites'], ['favourite-1']);
+
+    const restoredClient = await restartApp(365 * DAY_MS);
+
+    expect(restoredClient.getQueryData(['favourites'])).toEqual(['favourite-1']);
+  });
+
   it('does not collect an unobserved query', () => {
     queryClient.setQueryData(['stores'], ['store-1']);
 
