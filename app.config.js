@@ -4,8 +4,6 @@ function validateReleaseSettings(environment) {
   if (!/^https:\/\/\S*[^/\s]$/.test(environment.EXPO_PUBLIC_API_URL ?? '')) {
     throw new Error('A release needs EXPO_PUBLIC_API_URL: an https URL with no trailing slash.');
   }
-  // Android's map view crashes without a key.
-  if (!environment.GOOGLE_MAPS_API_KEY) throw new Error('A release needs GOOGLE_MAPS_API_KEY.');
 }
 
 module.exports = ({ config }) => {
@@ -16,6 +14,8 @@ module.exports = ({ config }) => {
 
   return {
     ...config,
+    // The map view crashes without a key, so such a build shows stores as a list only.
+    extra: { ...config.extra, hasGoogleMapsKey: Boolean(mapsApiKey) },
     android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
     plugins: [
       ...config.plugins,

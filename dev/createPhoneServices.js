@@ -2,6 +2,7 @@ import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '../services/createDeviceServices';
+import ClusteredStoreMap from '../services/map/ClusteredStoreMap';
 import { buildApiUrl } from './apiUrl';
 import { replacePushToken } from './expoGoPush';
 
@@ -10,5 +11,10 @@ export function createPhoneServices() {
   const [hostname] = Constants.expoConfig.hostUri.split(':');
   const services = createDeviceServices({ apiUrl: buildApiUrl(hostname) });
   if (!isRunningInExpoGo()) return services;
-  return { ...services, push: replacePushToken(services.push, Platform.OS) };
+  return {
+    ...services,
+    // Expo Go's default map provider needs no key of ours.
+    map: { ...services.map, StoreMap: ClusteredStoreMap },
+    push: replacePushToken(services.push, Platform.OS),
+  };
 }

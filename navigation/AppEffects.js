@@ -5,6 +5,7 @@ import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useScanSync } from '../hooks/useScans';
 import { useSignInRedirect } from '../hooks/useSignInRedirect';
+import { useStoresPrefetch } from '../hooks/useStores';
 
 /** Hosts the hooks and dialogs that run whichever screen is open. It can use `useNavigation`. */
 export default function AppEffects() {
@@ -13,6 +14,7 @@ export default function AppEffects() {
   useNotificationTaps();
   useLiveUpdates();
   useScanSync();
+  useStoresPrefetch();
   // Caches the store codes before the player needs one in a store with no signal.
   useFavourites();
   return <SpendDialogHost />;

@@ -7,6 +7,7 @@ import { deviceImageSharing } from './imageSharing';
 import { deviceDatePicker } from './datePicker';
 import { createLiveEvents } from './liveEvents';
 import { deviceLocation } from './location';
+import { createDeviceMap } from './map';
 import { createPushService } from './push';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -22,6 +23,7 @@ export function createDeviceServices({ apiUrl }) {
     display: createDisplay(),
     imageSharing: deviceImageSharing,
     location: deviceLocation,
+    map: createDeviceMap(),
     push: createPushService(api),
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,

@@ -8,6 +8,7 @@ import { browserDisplay } from './display';
 import { browserImageSharing } from './imageSharing';
 import { browserDatePicker } from './datePicker';
 import { browserLocation } from './location';
+import { createBrowserMap } from './map';
 import { createRecordingPushService } from './push';
 import { browserTokenStorage } from './tokenStorage';
 
@@ -24,6 +25,7 @@ export function createBrowserServices() {
     display: browserDisplay,
     imageSharing: browserImageSharing,
     location: browserLocation,
+    map: createBrowserMap(),
     push: createRecordingPushService(api),
     storage: AsyncStorage,
     tokenStorage: browserTokenStorage,

@@ -3,13 +3,12 @@
 from flask import Flask
 from flask_cors import CORS
 
-from dev import identity_routes, messages, routes
+from dev import identity_routes, messages, payments, routes
 from dev.settings import load_dev_settings
 from dev.simulator import routes as simulator_routes
 from fantail.app import create_app
 from fantail.live_events import RedisEventPublisher
 from fantail.services import Clock, Services
-from tests.fakes.payment_gateway import FakePaymentGateway
 
 
 def create_dev_app(clock: Clock) -> Flask:
@@ -20,13 +19,14 @@ def create_dev_app(clock: Clock) -> Flask:
             clock=clock,
             push_sender=messages.RecordingPushSender(settings),
             event_publisher=RedisEventPublisher(settings.redis_url),
-            payment_gateway=FakePaymentGateway(),
+            payment_gateway=payments.create_dev_gateway(),
         ),
     )
     app.register_blueprint(routes.blueprint)
     app.register_blueprint(messages.blueprint)
     app.register_blueprint(identity_routes.blueprint)
     app.register_blueprint(simulator_routes.blueprint)
+    app.register_blueprint(payments.blueprint)
     # The browser preview is served from another port.
     CORS(app, expose_headers=["Date"], max_age=3600)
     return app

@@ -6,7 +6,9 @@ from functools import cache
 from fantail.accounts.hashing import hash_password
 from fantail.accounts.models import Player
 from fantail.accounts.service import register_player
+from fantail.wallet.bank_accounts import add_bank_account
 from fantail.wallet.models import TransactionType
+from fantail.wallet.payment_models import BankAccount, BankAccountStatus
 from fantail.wallet.service import post_transaction
 
 _hash_password = cache(hash_password)
@@ -22,8 +24,18 @@ def create_player(
     return player
 
 
+def add_verified_bank_account(player_id: int) -> BankAccount:
+    account = add_bank_account(player_id, "Aroha Ngata", "0102420100194000")
+    account.status = BankAccountStatus.VERIFIED
+    return account
+
+
 def add_funds(player_id: int, amount_cents: int) -> None:
     if amount_cents:
         post_transaction(
-            player_id, TransactionType.TOPUP, amount_cents, ref="", details={"source": "card"}
+            player_id,
+            TransactionType.TOPUP,
+            amount_cents,
+            ref="",
+            details={"source": "card", "card_ending": "4242"},
         )

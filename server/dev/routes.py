@@ -7,7 +7,7 @@ from typing import Any
 from marshmallow import fields, validate
 
 from dev import draws
-from dev.players import add_funds, create_player
+from dev.players import add_funds, add_verified_bank_account, create_player
 from dev.scheduled_work import run_scheduled_work
 from dev.settings import load_dev_accounts
 from fantail.accounts.sessions import create_session_token, find_session
@@ -46,11 +46,18 @@ def create_dev_player(balance_cents: int, verified: bool) -> dict[str, Any]:
     password = load_dev_accounts()["players"][0]["password"]
     player = create_player(email, password, verified=verified)
     add_funds(player.id, balance_cents)
+    bank_account = add_verified_bank_account(player.id)
     token = create_session_token(player.id)
     # With a device from the start, the player's pushes show in GET /dev/messages.
     register_device(player.id, find_session(token).id, f"dev-{email}", DevicePlatform.ANDROID)
     get_session().commit()
-    return {"token": token, "playerId": str(player.id), "email": email, "password": password}
+    return {
+        "token": token,
+        "playerId": str(player.id),
+        "bankAccountId": str(bank_account.id),
+        "email": email,
+        "password": password,
+    }
 
 
 @blueprint.post("/draws/close")

@@ -30,11 +30,14 @@ from fantail.scheduler import configure_celery
 from fantail.services import Services
 from fantail.settings import Settings
 from fantail.settlement import cli as prize_cli
+from fantail.stores import cli as store_cli
+from fantail.stores import routes as store_routes
 from fantail.subscriptions import routes as subscription_routes
 from fantail.terminal import cli as terminal_cli
 from fantail.terminal import routes as terminal_routes
 from fantail.tickets import routes as ticket_routes
 from fantail.tickets import scan_routes
+from fantail.wallet import cli as wallet_cli
 from fantail.wallet import routes as wallet_routes
 
 BLUEPRINTS = (
@@ -48,6 +51,7 @@ BLUEPRINTS = (
     notification_routes.blueprint,
     scan_routes.blueprint,
     subscription_routes.blueprint,
+    store_routes.blueprint,
     terminal_routes.blueprint,
     ticket_routes.blueprint,
     wallet_routes.blueprint,
@@ -58,7 +62,10 @@ COMMAND_GROUPS: tuple[AppGroup, ...] = (
     draw_cli.commands,
     prize_cli.commands,
     account_cli.commands,
+    store_cli.commands,
     terminal_cli.commands,
+    wallet_cli.wallet_commands,
+    wallet_cli.withdrawal_commands,
 )
 
 

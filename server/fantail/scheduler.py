@@ -14,6 +14,7 @@ from fantail.notifications.tasks import (
 from fantail.settings import Settings
 from fantail.settlement.tasks import start_settlements_task
 from fantail.subscriptions.tasks import start_subscriptions_task
+from fantail.wallet.tasks import reconcile_top_ups_task
 
 TICK_INTERVAL_SECONDS = 5
 TICK_EXPIRY_SECONDS = 60
@@ -26,6 +27,7 @@ TICK_TASKS = (
     broadcast_notifications_task,
     deliver_notifications_task,
     purge_notifications_task,
+    reconcile_top_ups_task,
 )
 
 

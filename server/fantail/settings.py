@@ -28,6 +28,9 @@ class Settings(BaseSettings):
     claim_period_months: int = 12
     default_weekly_limit_cents: int = 150_00
     max_weekly_limit_cents: int = 500_00
+    min_top_up_cents: int = 5_00
+    max_top_up_cents: int = 500_00
+    min_withdrawal_cents: int = 10_00
     settlement_batch_size: int = Field(default=5_000, ge=1)
 
     identity_document_directory: Path = Path(__file__).parents[1] / "instance/identity-documents"
@@ -48,6 +51,8 @@ class Settings(BaseSettings):
     reset_account_rate_limit: str = "3 per 15 minutes;10/day"
     identity_upload_rate_limit: str = "10/hour"
     spend_rate_limit: str = "120/minute"
+    top_up_rate_limit: str = "30/minute"
+    bank_account_rate_limit: str = "20/hour"
     unknown_serial_rate_limit: str = "30/minute"
     unknown_serial_address_rate_limit: str = "600/minute"
 

@@ -81,6 +81,7 @@ export function createFakeServices({ fakeApi, isSignedIn, isOnline }) {
     display: { brighten: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
     imageSharing: { shareView: jest.fn(async () => {}) },
     location: createFakeLocation(),
+    map: { StoreMap: null, openDirections: jest.fn(async () => {}) },
     push: createFakePush(),
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(isSignedIn ? TEST_SESSION : null),

@@ -1,13 +1,17 @@
 """The order of the seeded events."""
 
+from dataclasses import asdict
 from datetime import timedelta
 from itertools import takewhile
 
+from sqlalchemy import insert
+
 from dev.draws import run_draw
-from dev.players import add_funds, create_player
-from dev.seed import favourites, tickets
+from dev.players import add_funds, add_verified_bank_account, create_player
+from dev.seed import favourites, tickets, wallet
 from dev.seed.context import SeedContext
 from dev.settings import load_dev_accounts
+from dev.stores import generate_stores
 from fantail.database import get_session
 from fantail.draws.queries import find_draw_on_sale
 from fantail.draws.schedule import LEADING_GAMES, extend_schedule
@@ -32,6 +36,7 @@ def seed_history(clock: FakeClock) -> None:
         extend_schedule(game, FIRST_DRAW_NUMBERS[game])
     clock.time = start_time
     add_funds(context.player_id, 50_00)
+    add_verified_bank_account(context.player_id)
 
     # The first draw is held over a year ago, so that its prizes have expired.
     clock.time = start_time - timedelta(days=365)
@@ -43,6 +48,7 @@ def seed_history(clock: FakeClock) -> None:
     *_, previous_close, latest_close = takewhile(lambda at: at + draw_delay < now, close_times)
 
     context.advance_to(previous_close - timedelta(hours=30))
+    wallet.seed_past_payments(context)
     tickets.buy_for_previous_draw(context)
     context.hold_draw(GameCode.MAIN, tickets.PREVIOUS_MAIN_RESULT)
 
@@ -57,6 +63,7 @@ def seed_history(clock: FakeClock) -> None:
     favourites.claim_ticket(context, ticket_to_claim)
     favourites.sell_cancelled_ticket(context)
     favourites.create_favourites(context)
+    wallet.seed_pending_withdrawal(context)
     get_session().commit()
 
 
@@ -78,4 +85,5 @@ def _create_context(clock: FakeClock) -> SeedContext:
     )
     get_session().add(store)
     get_session().flush()
+    get_session().execute(insert(Store), [asdict(record) for record in generate_stores()])
     return SeedContext(clock, player.id, create_terminal(store.id, accounts["terminalKey"]))

@@ -42,6 +42,10 @@ class LocationFix:
     mocked: bool = False
 
 
+def is_inside_new_zealand(lat: float, lng: float) -> bool:
+    return bool(shapely.intersects_xy(_boundary, lng, lat))
+
+
 def find_location_refusal(fix: LocationFix) -> LocationRefusal | None:
     age = get_current_time() - fix.fix_timestamp
     if fix.mocked:
@@ -50,7 +54,7 @@ def find_location_refusal(fix: LocationFix) -> LocationRefusal | None:
         return LocationRefusal.STALE
     if age < -MAX_CLOCK_SKEW:
         return LocationRefusal.IN_FUTURE
-    if not shapely.intersects_xy(_boundary, fix.lng, fix.lat):
+    if not is_inside_new_zealand(fix.lat, fix.lng):
         return LocationRefusal.OUTSIDE
     return None
 

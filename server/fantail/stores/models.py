@@ -1,9 +1,12 @@
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fantail.database import Base, PrimaryKey
+from fantail.stores.hours import OpeningPeriod, parse_hours
 
 
 class Store(Base):
+    """`code` is the operator's store number. `hours` is text that `parse_hours` accepts."""
+
     __tablename__ = "stores"
 
     id: Mapped[PrimaryKey]
@@ -15,3 +18,7 @@ class Store(Base):
     town: Mapped[str]
     hours: Mapped[str]
     active: Mapped[bool] = mapped_column(default=True)
+
+    @property
+    def opening_hours(self) -> tuple[OpeningPeriod, ...]:
+        return parse_hours(self.hours)

@@ -200,6 +200,38 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "bank_accounts",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("player_id", sa.BigInteger(), nullable=False),
+        sa.Column("account_name", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "verified",
+                "rejected",
+                name="bankaccountstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_bank_accounts_player_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_accounts")),
+    )
+    op.create_index(
+        op.f("ix_bank_accounts_player_id_account_number"),
+        "bank_accounts",
+        ["player_id", "account_number"],
+        unique=True,
+        postgresql_where=sa.text("removed_at IS NULL"),
+    )
+    op.create_table(
         "favourites",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("player_id", sa.BigInteger(), nullable=False),
@@ -635,6 +667,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_claims_ticket_id"), "claims", ["ticket_id"], unique=False)
     op.create_table(
+        "pending_top_ups",
+        sa.Column("transaction_id", sa.BigInteger(), nullable=False),
+        sa.Column("reconcile_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_pending_top_ups_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("transaction_id", name=op.f("pk_pending_top_ups")),
+    )
+    op.create_table(
         "prizes",
         sa.Column("ticket_id", sa.BigInteger(), nullable=False),
         sa.Column("draw_id", sa.Text(), nullable=False),
@@ -671,9 +712,27 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("ticket_id", name=op.f("uq_subscription_tickets_ticket_id")),
     )
+    op.create_table(
+        "withdrawals",
+        sa.Column("transaction_id", sa.BigInteger(), nullable=False),
+        sa.Column("bank_account_id", sa.BigInteger(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["bank_account_id"], ["bank_accounts.id"], name=op.f("fk_withdrawals_bank_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_withdrawals_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("transaction_id", name=op.f("pk_withdrawals")),
+    )
+    op.create_index(
+        op.f("ix_withdrawals_bank_account_id"), "withdrawals", ["bank_account_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_withdrawals_bank_account_id"), table_name="withdrawals")
+    op.drop_table("withdrawals")
     op.drop_table("subscription_tickets")
     op.drop_index(
         op.f("ix_prizes_expires_at"),
@@ -681,6 +740,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("in_person AND paid_at IS NULL"),
     )
     op.drop_table("prizes")
+    op.drop_table("pending_top_ups")
     op.drop_index(op.f("ix_claims_ticket_id"), table_name="claims")
     op.drop_table("claims")
     op.drop_index(
@@ -740,6 +800,12 @@ def downgrade() -> None:
     op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_favourites_player_id"), table_name="favourites")
     op.drop_table("favourites")
+    op.drop_index(
+        op.f("ix_bank_accounts_player_id_account_number"),
+        table_name="bank_accounts",
+        postgresql_where=sa.text("removed_at IS NULL"),
+    )
+    op.drop_table("bank_accounts")
     op.drop_index(op.f("ix_winning_lines_draw_id_batch_index"), table_name="winning_lines")
     op.drop_table("winning_lines")
     op.drop_table("stores")

@@ -1,0 +1,16 @@
+from fantail.api.blueprint import Blueprint
+from fantail.api.caching import cache_publicly
+from fantail.pagination import Page
+from fantail.stores import service
+from fantail.stores.models import Store
+from fantail.stores.schemas import StorePageSchema
+
+blueprint = Blueprint("stores", __name__, description="Retail stores")
+
+
+@blueprint.get("/stores")
+@cache_publicly
+@blueprint.response(200, StorePageSchema)
+def list_stores() -> Page[Store]:
+    """List every store in one page, so that the app can search and sort them offline."""
+    return Page(service.list_active_stores())
