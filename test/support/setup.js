@@ -14,6 +14,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The Android picker requires its native module on import.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 // App loads the icon font before the first render; otherwise each icon loads it and re-renders.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
