@@ -17,7 +17,7 @@ function findFieldErrors(error, fieldsByCode) {
  * @param {object} options Other options go to `useForm`.
  * @param {import('@tanstack/react-query').UseMutationResult} options.mutation
  * @param {Record<string, string>} [options.fieldsByCode] The field that each error code is about.
- * @param {(response: any, values: object) => void} options.onSuccess
+ * @param {(response: any, values: object) => void} [options.onSuccess]
  */
 export function useAccountForm({ mutation, fieldsByCode = {}, onSuccess, ...formOptions }) {
   const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm(formOptions);

@@ -13,7 +13,7 @@ const LABEL = 'Date of birth';
 const EARLIEST_DATE = '1900-01-01';
 const INITIAL_DATE = '1990-01-01';
 
-export default function BirthDateField({ control, hint }) {
+export default function BirthDateField({ control }) {
   const { Picker, isDialog } = useServices().datePicker;
   const {
     field: { value, onChange },
@@ -52,7 +52,7 @@ export default function BirthDateField({ control, hint }) {
       <Text variant="label">{LABEL}</Text>
       <Touchable
         aria-label={`${LABEL}: ${displayedDate}`}
-        accessibilityHint={error?.message ?? hint}
+        accessibilityHint={error?.message}
         onPress={openPicker}
         style={[styles.box, error && styles.invalid]}
       >
@@ -63,11 +63,6 @@ export default function BirthDateField({ control, hint }) {
         <Icon name="chevron-down" size={22} color="dim" />
       </Touchable>
       <FieldError message={error?.message} />
-      {Boolean(hint) && !error && (
-        <Text variant="caption" color="dim">
-          {hint}
-        </Text>
-      )}
       {isDialog ? (
         picker
       ) : (

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../styles/theme';
-import { Card, HeroCard, Icon, Screen, Text } from '../ui';
+import { Card, HeroCard, Screen, Text } from '../ui';
+import IconList from './IconList';
 
 /** `document` is one of those in constants/legal. */
 export default function LegalDocument({ document: { title, summary, sections } }) {
@@ -11,12 +12,7 @@ export default function LegalDocument({ document: { title, summary, sections } }
         <Text role="heading" variant="overline" color="muted">
           In short
         </Text>
-        {summary.map(({ icon, text }) => (
-          <View key={icon} style={styles.point}>
-            <Icon name={icon} size={22} color="link" />
-            <Text style={styles.pointText}>{text}</Text>
-          </View>
-        ))}
+        <IconList items={summary} />
       </HeroCard>
       {sections.map(({ heading, paragraphs }, index) => (
         <Card key={heading} style={styles.section}>
@@ -36,7 +32,5 @@ export default function LegalDocument({ document: { title, summary, sections } }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  point: { flexDirection: 'row', gap: spacing.md },
-  pointText: { flex: 1 },
   section: { gap: spacing.sm },
 });

@@ -6,10 +6,11 @@ import { Badge, HeroCard, Icon, Text, Touchable } from '../ui';
 import Avatar from './Avatar';
 
 export default function ProfileCard({ player, onPress }) {
-  const { label, tone, icon } = IDENTITY_STATUSES[player.identityStatus ?? 'verified'];
+  const { label, tone, icon } = IDENTITY_STATUSES[player.identityStatus];
+  const Container = onPress ? Touchable : View;
 
   return (
-    <Touchable aria-label={`Your profile: ${player.name}, ${label}`} onPress={onPress}>
+    <Container onPress={onPress}>
       <HeroCard style={styles.card}>
         <Avatar name={player.name} />
         <View style={styles.details}>
@@ -24,9 +25,9 @@ export default function ProfileCard({ player, onPress }) {
             {player.status === 'selfExcluded' && <Badge label="Self-excluded" icon="pause" />}
           </View>
         </View>
-        <Icon name="chevron-right" color="muted" />
+        {onPress && <Icon name="chevron-right" color="muted" />}
       </HeroCard>
-    </Touchable>
+    </Container>
   );
 }
 

@@ -14,7 +14,7 @@ export default function VerificationBanner() {
   const { data: player } = usePlayer();
 
   if (!isSignedIn || !player || player.verified) return null;
-  const { tone, icon, title, message } = IDENTITY_STATUSES[player.identityStatus ?? 'required'];
+  const { tone, icon, title, message } = IDENTITY_STATUSES[player.identityStatus];
   const color = toneColors[tone];
 
   return (

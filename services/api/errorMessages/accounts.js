@@ -10,5 +10,5 @@ export const accountsMessages = {
   body_too_large: 'That’s too large to send. If it’s a photo, take a new one and try again.',
   unsupported_document: 'We couldn’t open that file. Send a JPEG or PNG photo.',
   exclusion_not_extended: 'Your self-exclusion already lasts longer than that.',
-  account_not_closable: 'Your account can’t be closed yet. See what’s left to do above.',
+  account_not_closable: 'Your account can’t be closed yet.',
 };

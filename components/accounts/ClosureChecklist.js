@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { formatCents } from '../../utils/money';
+import { navigateToTab } from '../../utils/navigation';
+import { formatCount } from '../../utils/text';
+import { ListCard, ListRow } from '../ui';
+
+const openWallet = (navigation) => navigation.navigate('Wallet');
+const openTickets = (navigation) => navigateToTab(navigation, 'Tickets');
+
+const CONDITIONS = [
+  {
+    field: 'balanceCents',
+    metTitle: 'No money in your wallet',
+    formatTitle: (cents) => `${formatCents(cents)} in your wallet`,
+    advice: 'Withdraw it first',
+    openScreen: openWallet,
+  },
+  {
+    field: 'activeTicketCount',
+    metTitle: 'No active tickets',
+    formatTitle: (count) => formatCount(count, 'active ticket'),
+    advice: 'Wait for the last draw',
+    openScreen: openTickets,
+  },
+  {
+    field: 'pendingTransactionCount',
+    metTitle: 'No pending payments',
+    formatTitle: (count) => formatCount(count, 'pending payment'),
+    advice: 'Wait for processing to finish',
+    openScreen: openWallet,
+  },
+  {
+    field: 'unclaimedPrizeCount',
+    metTitle: 'No unclaimed prizes',
+    formatTitle: (count) => formatCount(count, 'unclaimed prize'),
+    advice: 'Claim in person first',
+    openScreen: openTickets,
+  },
+];
+
+/** `blockers` is the response of GET /me/closure. */
+export default function ClosureChecklist({ blockers }) {
+  const navigation = useNavigation();
+
+  return (
+    <ListCard>
+      {CONDITIONS.map(({ field, metTitle, formatTitle, advice, openScreen }) =>
+        blockers[field] > 0 ? (
+          <ListRow
+            key={field}
+            icon="alert-circle-outline"
+            iconColor="warning"
+            title={formatTitle(blockers[field])}
+            subtitle={advice}
+            onPress={() => openScreen(navigation)}
+          />
+        ) : (
+          <ListRow key={field} icon="check" iconColor="money" title={metTitle} titleColor="muted" />
+        ),
+      )}
+    </ListCard>
+  );
+}

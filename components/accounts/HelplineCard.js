@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { HELPLINE } from '../../constants/saferPlay';
+import { gameColors, spacing } from '../../styles/theme';
+import { Button, ButtonRow, HeroCard, IconTile, Text } from '../ui';
+import { openContactLink } from './openContactLink';
+
+export default function HelplineCard() {
+  const { phoneNumber, textNumber } = HELPLINE;
+
+  return (
+    <HeroCard variant="neutral" style={styles.card}>
+      <View style={styles.heading}>
+        <IconTile icon="hand-heart" color={gameColors.target} />
+        <View style={styles.text}>
+          <Text role="heading" variant="subheading">
+            Gambling Helpline
+          </Text>
+          <Text variant="small" color="muted">
+            Free and confidential, for you or your whānau.
+          </Text>
+        </View>
+      </View>
+      <ButtonRow>
+        <Button
+          compact
+          variant="translucent"
+          icon="phone"
+          label={phoneNumber}
+          aria-label={`Call ${phoneNumber}`}
+          onPress={() => openContactLink('tel', phoneNumber)}
+        />
+        <Button
+          compact
+          variant="translucent"
+          icon="message-text"
+          label={`Text ${textNumber}`}
+          onPress={() => openContactLink('sms', textNumber)}
+        />
+      </ButtonRow>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

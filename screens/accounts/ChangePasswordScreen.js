@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { buildNextKeyProps, buildSubmitKeyProps, CurrentPasswordField, NewPasswordField } from '../../components/accounts/fields';
+import PlayerContent from '../../components/accounts/PlayerContent';
+import SubmitButton from '../../components/accounts/SubmitButton';
+import { Button, ConfirmDialog, Screen, showToast, Text } from '../../components/ui';
+import { useChangePassword } from '../../hooks/useAccount';
+import { useAccountForm } from '../../hooks/useAccountForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { spacing } from '../../styles/theme';
+
+export default function ChangePasswordScreen() {
+  return (
+    <Screen title="Change password" contentStyle={styles.content}>
+      <PlayerContent icon="lock-outline" title="Change your password" message="Sign in to change it, or to reset one that you’ve forgotten.">
+        {(player) => <PasswordForm email={player.email} />}
+      </PlayerContent>
+    </Screen>
+  );
+}
+
+function PasswordForm({ email }) {
+  const navigation = useNavigation();
+  const form = useAccountForm({
+    defaultValues: { password: '', newPassword: '' },
+    mutation: useChangePassword(),
+    fieldsByCode: { wrong_password: 'password' },
+    onSuccess: finishChange,
+  });
+  const { dialogProps, allowExit } = useDiscardGuard(form.isDirty);
+
+  function finishChange() {
+    allowExit();
+    navigation.goBack();
+    showToast('Password changed. Other devices are signed out.');
+  }
+
+  function openReset() {
+    allowExit();
+    navigation.replace('ResetPassword', { email });
+  }
+
+  return (
+    <>
+      <Text color="muted">You’ll stay signed in here, and every other device is signed out.</Text>
+      <CurrentPasswordField label="Current password" {...buildNextKeyProps(form, 'newPassword')} />
+      <NewPasswordField name="newPassword" label="New password" {...buildSubmitKeyProps(form)} />
+      <SubmitButton form={form} label="Save password" />
+      <Button variant="link" label="Forgot your password?" onPress={openReset} />
+      <ConfirmDialog {...dialogProps} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});
