@@ -20,7 +20,10 @@ export default function HelpQuestion({ question, answer, link }) {
         <Text variant="label" style={styles.question}>
           {question}
         </Text>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={isExpanded ? 'link' : 'dim'} />
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          color={isExpanded ? 'link' : 'dim'}
+        />
       </Touchable>
       {isExpanded && (
         <View style={[styles.answer, !link && styles.answerWithoutLink]}>

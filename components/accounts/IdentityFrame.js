@@ -3,7 +3,8 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { colors, radii } from '../../styles/theme';
 
-const CORNERS_PATH = 'M44 42V28a12 12 0 0 1 12-12h14M250 16h14a12 12 0 0 1 12 12v14M276 138v14a12 12 0 0 1-12 12h-14M70 164H56a12 12 0 0 1-12-12v-14';
+const CORNERS_PATH =
+  'M44 42V28a12 12 0 0 1 12-12h14M250 16h14a12 12 0 0 1 12 12v14M276 138v14a12 12 0 0 1-12 12h-14M70 164H56a12 12 0 0 1-12-12v-14';
 const TEXT_LINES = [
   { y: 72, width: 92, color: colors.white },
   { y: 92, width: 64, color: colors.dim },
@@ -24,8 +25,22 @@ export default function IdentityFrame({ photo }) {
         />
       ) : (
         <Svg aria-hidden width="100%" height="100%" viewBox="0 0 320 180">
-          <Path d={CORNERS_PATH} stroke={colors.link} strokeWidth={4} strokeLinecap="round" fill="none" />
-          <Rect x={60} y={30} width={200} height={120} rx={12} fill={colors.raised} stroke={colors.borderStrong} />
+          <Path
+            d={CORNERS_PATH}
+            stroke={colors.link}
+            strokeWidth={4}
+            strokeLinecap="round"
+            fill="none"
+          />
+          <Rect
+            x={60}
+            y={30}
+            width={200}
+            height={120}
+            rx={12}
+            fill={colors.raised}
+            stroke={colors.borderStrong}
+          />
           <Path d="M60 42a12 12 0 0 1 12-12h176a12 12 0 0 1 12 12v12H60z" fill={colors.primary} />
           <Rect x={74} y={68} width={58} height={68} rx={8} fill={colors.track} />
           <Circle cx={103} cy={94} r={13} fill={colors.muted} />

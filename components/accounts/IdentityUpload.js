@@ -57,7 +57,12 @@ export default function IdentityUpload({ title, player, onSent }) {
       {upload.isError && <Notice tone="error" message={getErrorMessage(upload.error)} />}
       {photo ? (
         <ButtonRow>
-          <Button variant="secondary" label="Retake" disabled={upload.isPending} onPress={discardPhoto} />
+          <Button
+            variant="secondary"
+            label="Retake"
+            disabled={upload.isPending}
+            onPress={discardPhoto}
+          />
           <Button
             label="Send for review"
             busy={upload.isPending}
@@ -66,7 +71,12 @@ export default function IdentityUpload({ title, player, onSent }) {
         </ButtonRow>
       ) : (
         <ButtonRow>
-          <Button variant="secondary" label="Choose" aria-label="Choose a photo" onPress={choosePhoto} />
+          <Button
+            variant="secondary"
+            label="Choose"
+            aria-label="Choose a photo"
+            onPress={choosePhoto}
+          />
           <Button icon="camera" label="Take a photo" onPress={takePhoto} />
         </ButtonRow>
       )}

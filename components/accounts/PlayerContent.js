@@ -7,7 +7,11 @@ export default function PlayerContent({ skeleton, children, ...guestStateProps }
 
   return (
     <SignInRequired {...guestStateProps}>
-      <QueryState query={playerQuery} skeleton={skeleton} errorTitle="We couldn’t load your account">
+      <QueryState
+        query={playerQuery}
+        skeleton={skeleton}
+        errorTitle="We couldn’t load your account"
+      >
         {children}
       </QueryState>
     </SignInRequired>

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { buildNextKeyProps, buildSubmitKeyProps, CurrentPasswordField, EmailField } from '../../components/accounts/fields';
+import {
+  buildNextKeyProps,
+  buildSubmitKeyProps,
+  CurrentPasswordField,
+  EmailField,
+} from '../../components/accounts/fields';
 import PlayerContent from '../../components/accounts/PlayerContent';
 import SubmitButton from '../../components/accounts/SubmitButton';
 import { ConfirmDialog, Screen, showToast, Text } from '../../components/ui';
@@ -13,7 +18,11 @@ import { spacing } from '../../styles/theme';
 export default function ChangeEmailScreen() {
   return (
     <Screen title="Change email" contentStyle={styles.content}>
-      <PlayerContent icon="email-outline" title="Change your email" message="Sign in to change the address on your account.">
+      <PlayerContent
+        icon="email-outline"
+        title="Change your email"
+        message="Sign in to change the address on your account."
+      >
         {(player) => <EmailForm currentEmail={player.email} />}
       </PlayerContent>
     </Screen>
@@ -39,7 +48,8 @@ function EmailForm({ currentEmail }) {
   return (
     <>
       <Text color="muted">
-        You sign in as <Text weight="semibold">{currentEmail}</Text>. Password reset codes go there too, so check the new address carefully.
+        You sign in as <Text weight="semibold">{currentEmail}</Text>. Password reset codes go there
+        too, so check the new address carefully.
       </Text>
       <EmailField label="New email" {...buildNextKeyProps(form, 'password')} />
       <CurrentPasswordField {...buildSubmitKeyProps(form)} />

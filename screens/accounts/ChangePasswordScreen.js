@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { buildNextKeyProps, buildSubmitKeyProps, CurrentPasswordField, NewPasswordField } from '../../components/accounts/fields';
+import {
+  buildNextKeyProps,
+  buildSubmitKeyProps,
+  CurrentPasswordField,
+  NewPasswordField,
+} from '../../components/accounts/fields';
 import PlayerContent from '../../components/accounts/PlayerContent';
 import SubmitButton from '../../components/accounts/SubmitButton';
 import { Button, ConfirmDialog, Screen, showToast, Text } from '../../components/ui';
@@ -13,7 +18,11 @@ import { spacing } from '../../styles/theme';
 export default function ChangePasswordScreen() {
   return (
     <Screen title="Change password" contentStyle={styles.content}>
-      <PlayerContent icon="lock-outline" title="Change your password" message="Sign in to change it, or to reset one that you’ve forgotten.">
+      <PlayerContent
+        icon="lock-outline"
+        title="Change your password"
+        message="Sign in to change it, or to reset one that you’ve forgotten."
+      >
         {(player) => <PasswordForm email={player.email} />}
       </PlayerContent>
     </Screen>

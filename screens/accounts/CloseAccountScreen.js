@@ -88,7 +88,11 @@ function ClosureForm() {
       <Card>
         <IconList items={CONSEQUENCES} color="error" />
       </Card>
-      <CurrentPasswordField control={form.control} hint="To confirm it’s you" returnKeyType="done" />
+      <CurrentPasswordField
+        control={form.control}
+        hint="To confirm it’s you"
+        returnKeyType="done"
+      />
       <SubmitButton form={form} variant="danger" label="Close my account for good" />
     </>
   );

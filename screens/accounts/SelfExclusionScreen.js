@@ -91,8 +91,15 @@ function ExclusionForm({ player }) {
       {periods.length > 0 && (
         <Card>
           <SectionHeading title="How long from today?" />
-          <ChipGroup label="How long from today?" options={periods} value={monthCount} onChange={setMonthCount} />
-          {error && <Notice tone="error" title="That wasn’t saved" message={getErrorMessage(error)} />}
+          <ChipGroup
+            label="How long from today?"
+            options={periods}
+            value={monthCount}
+            onChange={setMonthCount}
+          />
+          {error && (
+            <Notice tone="error" title="That wasn’t saved" message={getErrorMessage(error)} />
+          )}
           <Button
             label={endDate ? `Exclude me until ${endDate}` : 'Exclude me'}
             disabled={!endDate}

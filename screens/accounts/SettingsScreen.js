@@ -13,7 +13,12 @@ const ACCOUNT_ITEMS = [
   { route: 'Profile', title: 'Your profile', icon: 'account-outline' },
   { route: 'ChangeEmail', title: 'Change email', icon: 'email-outline' },
   { route: 'ChangePassword', title: 'Change password', icon: 'lock-outline' },
-  { route: 'CloseAccount', title: 'Close account', icon: 'account-off-outline', iconColor: 'error' },
+  {
+    route: 'CloseAccount',
+    title: 'Close account',
+    icon: 'account-off-outline',
+    iconColor: 'error',
+  },
 ];
 
 function buildSaferPlayItems(player) {

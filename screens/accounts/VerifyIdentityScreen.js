@@ -16,7 +16,9 @@ export default function VerifyIdentityScreen({ navigation }) {
   const doneAction = { label: 'Done', onPress: () => navigation.goBack() };
 
   const isUploadShown =
-    isSignedIn && player?.verified === false && (player.identityStatus !== 'inReview' || isReplacing);
+    isSignedIn &&
+    player?.verified === false &&
+    (player.identityStatus !== 'inReview' || isReplacing);
   if (isUploadShown) {
     return <IdentityUpload title={TITLE} player={player} onSent={() => setIsReplacing(false)} />;
   }
