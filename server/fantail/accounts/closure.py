@@ -11,6 +11,7 @@ from fantail.database import get_session
 from fantail.errors import ServiceError
 from fantail.services import get_current_time
 from fantail.settlement.models import Prize
+from fantail.subscriptions.service import cancel_player_subscriptions
 from fantail.tickets.models import Ticket
 from fantail.tickets.queries import STATUS_CONDITIONS
 from fantail.tickets.results import TicketStatus
@@ -72,5 +73,6 @@ def close_account(player_id: int) -> None:
             },
         )
     player.closed_at = get_current_time()
+    cancel_player_subscriptions(player_id)
     revoke_player_sessions(player_id)
     delete_document(player)

@@ -10,6 +10,7 @@ from fantail.errors import InvalidFieldsError, ServiceError
 from fantail.games.schedule import NEW_ZEALAND
 from fantail.live_events import queue_refresh
 from fantail.services import get_current_time, get_settings
+from fantail.subscriptions.service import pause_for_self_exclusion
 
 LIMIT_INCREASE_DELAY = timedelta(hours=24)
 
@@ -48,4 +49,5 @@ def start_self_exclusion(player_id: int, month_count: int) -> Player:
     player.self_excluded_until = end_time
     player.weekly_limit_cents = player.get_weekly_limit_cents(now)
     player.pending_weekly_limit_cents = player.pending_weekly_limit_at = None
+    pause_for_self_exclusion(player_id)
     return player
