@@ -8,6 +8,7 @@ import { deviceDatePicker } from './datePicker';
 import { createLiveEvents } from './liveEvents';
 import { deviceLocation } from './location';
 import { createDeviceMap } from './map';
+import { devicePhotoPicker } from './photoPicker';
 import { createPushService } from './push';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -24,6 +25,7 @@ export function createDeviceServices({ apiUrl }) {
     imageSharing: deviceImageSharing,
     location: deviceLocation,
     map: createDeviceMap(),
+    photoPicker: devicePhotoPicker,
     push: createPushService(api),
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,

@@ -9,6 +9,7 @@ import { browserImageSharing } from './imageSharing';
 import { browserDatePicker } from './datePicker';
 import { browserLocation } from './location';
 import { createBrowserMap } from './map';
+import { browserPhotoPicker } from './photoPicker';
 import { createRecordingPushService } from './push';
 import { browserTokenStorage } from './tokenStorage';
 
@@ -26,6 +27,7 @@ export function createBrowserServices() {
     imageSharing: browserImageSharing,
     location: browserLocation,
     map: createBrowserMap(),
+    photoPicker: browserPhotoPicker,
     push: createRecordingPushService(api),
     storage: AsyncStorage,
     tokenStorage: browserTokenStorage,

@@ -2,6 +2,7 @@
 
 from flask import Flask
 from flask_cors import CORS
+from flask_mail import email_dispatched
 
 from dev import identity_routes, messages, payments, routes
 from dev.settings import load_dev_settings
@@ -22,6 +23,7 @@ def create_dev_app(clock: Clock) -> Flask:
             payment_gateway=payments.create_dev_gateway(),
         ),
     )
+    email_dispatched.connect(messages.record_mail, app)
     app.register_blueprint(routes.blueprint)
     app.register_blueprint(messages.blueprint)
     app.register_blueprint(identity_routes.blueprint)

@@ -6,11 +6,13 @@ from datetime import datetime
 from typing import Any
 
 import redis
+from flask import Flask
+from flask_mail import Message
 
 from fantail.api.blueprint import Blueprint
 from fantail.database import build_engine_url
 from fantail.notifications.sender import PushMessage
-from fantail.services import get_settings
+from fantail.services import get_current_time, get_settings
 from fantail.settings import Settings
 
 MAX_MESSAGE_COUNT = 1_000
@@ -52,6 +54,18 @@ class RecordingPushSender:
                 }
             )
         return set()
+
+
+def record_mail(_app: Flask, message: Message) -> None:
+    """Receives Flask-Mail's `email_dispatched` signal, which a suppressed message also sends."""
+    MessageLog(get_settings(), "mail").append_message(
+        {
+            "to": message.recipients[0],
+            "subject": message.subject,
+            "body": message.body,
+            "sentAt": get_current_time().isoformat(),
+        }
+    )
 
 
 @blueprint.get("/messages")

@@ -66,7 +66,13 @@ it('shows an error beside each missing field', async () => {
 it.each([
   ['under_age', 403, {}, /^Date of birth:/, /must be 18 or older/],
   ['email_taken', 409, {}, 'Email', /already an account/],
-  ['validation_failed', 422, { fields: { mobile: ['Invalid.'] } }, 'Mobile number', /New Zealand mobile/],
+  [
+    'validation_failed',
+    422,
+    { fields: { mobile: ['Invalid.'] } },
+    'Mobile number',
+    /New Zealand mobile/,
+  ],
 ])('shows %s on its field', async (code, status, details, label, expectedMessage) => {
   const { user } = await renderCreateAccount(refuseWith(status, code, details));
 
@@ -81,7 +87,9 @@ it('takes the date straight from a picker that is its own dialog', async () => {
 
   await turnDatePicker(user, '1969-12-31');
 
-  expect(await screen.findByRole('button', { name: 'Date of birth: 31 Dec 1969' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Date of birth: 31 Dec 1969' }),
+  ).toBeOnTheScreen();
 });
 
 it('keeps typed text while the terms are read', async () => {

@@ -28,7 +28,10 @@ describe('Sign in', () => {
     ['the screen that opened it', { name: 'Terms' }, 'Terms'],
     ['Home when the Menu opened it', MENU_TAB, 'Home'],
   ])('returns to %s', async (_description, opener, expectedRoute) => {
-    const { user, navigation } = await renderSignIn({ 'POST /auth/login': SIGNED_IN_RESPONSE }, opener);
+    const { user, navigation } = await renderSignIn(
+      { 'POST /auth/login': SIGNED_IN_RESPONSE },
+      opener,
+    );
 
     await submitCredentials(user);
 
@@ -47,7 +50,11 @@ describe('Sign in', () => {
 
   it.each([
     ['wrong credentials', refuseWith(401, 'invalid_credentials'), /email and password don’t match/],
-    ['the rate limit', refuseWith(429, 'rate_limited', { retryAfterSeconds: 840 }), /Wait 14 minutes/],
+    [
+      'the rate limit',
+      refuseWith(429, 'rate_limited', { retryAfterSeconds: 840 }),
+      /Wait 14 minutes/,
+    ],
     ['an unreachable server', failConnection, /couldn’t reach Fantail/],
   ])('explains %s and keeps the email', async (_description, handler, expectedMessage) => {
     const { user } = await renderSignIn({ 'POST /auth/login': handler });

@@ -21,7 +21,14 @@ jest.mock('expo-file-system', () => ({
 it('round-trips a date through the native picker in the time zone of the device', () => {
   const { Picker } = deviceDatePicker;
   const onChange = jest.fn();
-  render(<Picker value="1969-12-31" minimumDate="1900-01-01" maximumDate="2027-01-11" onChange={onChange} />);
+  render(
+    <Picker
+      value="1969-12-31"
+      minimumDate="1900-01-01"
+      maximumDate="2027-01-11"
+      onChange={onChange}
+    />,
+  );
   const [{ value, onValueChange }] = DateTimePicker.mock.lastCall;
 
   onValueChange({}, value);
@@ -36,7 +43,10 @@ describe('the photo picker', () => {
       renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }) }),
     };
     ImageManipulator.manipulate.mockReturnValue(context);
-    launchCameraAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cache/large.heic', ...size }] });
+    launchCameraAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: 'file:///cache/large.heic', ...size }],
+    });
     return context;
   }
 

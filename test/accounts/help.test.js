@@ -14,7 +14,9 @@ it('shows an answer when its question is pressed', async () => {
 });
 
 it('links only to routes that exist', () => {
-  const linkedRoutes = HELP_TOPICS.flatMap(({ questions }) => questions.flatMap(({ link }) => link?.route ?? []));
+  const linkedRoutes = HELP_TOPICS.flatMap(({ questions }) =>
+    questions.flatMap(({ link }) => link?.route ?? []),
+  );
 
   expect(STACK_ROUTES.map(({ name }) => name)).toEqual(expect.arrayContaining(linkedRoutes));
 });

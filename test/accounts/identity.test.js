@@ -8,7 +8,11 @@ import { buildUnverifiedPlayer, pressButton } from './support';
 const PHOTO = { uri: 'file:///cache/licence.jpg', file: new Blob(['photo']) };
 const IN_REVIEW_PLAYER = buildUnverifiedPlayer({ identityStatus: 'inReview' });
 
-function renderIdentityCheck({ player = buildUnverifiedPlayer(), upload = IN_REVIEW_PLAYER, picker } = {}) {
+function renderIdentityCheck({
+  player = buildUnverifiedPlayer(),
+  upload = IN_REVIEW_PLAYER,
+  picker,
+} = {}) {
   const photoPicker = {
     requestCameraPermission: async () => true,
     takePhoto: async () => PHOTO,
@@ -78,7 +82,9 @@ describe('the identity check', () => {
   });
 
   it('offers Settings when the camera is refused', async () => {
-    const { user } = await renderIdentityCheck({ picker: { requestCameraPermission: async () => false } });
+    const { user } = await renderIdentityCheck({
+      picker: { requestCameraPermission: async () => false },
+    });
 
     await pressButton(user, 'Take a photo');
 
@@ -97,7 +103,10 @@ describe('the identity check', () => {
 
   it('gives the reason for a rejection', async () => {
     await renderIdentityCheck({
-      player: buildUnverifiedPlayer({ identityStatus: 'rejected', identityRejectionReason: 'expired' }),
+      player: buildUnverifiedPlayer({
+        identityStatus: 'rejected',
+        identityRejectionReason: 'expired',
+      }),
     });
 
     expect(await screen.findByText(/That ID has expired/)).toBeOnTheScreen();

@@ -20,7 +20,9 @@ describe('the weekly limit', () => {
   }
 
   it('sends a typed amount in cents and shows the new limit', async () => {
-    const { user } = await typeLimit('$40.50', ({ body }) => buildPlayer({ weeklySpendLimit: body.amountCents }));
+    const { user } = await typeLimit('$40.50', ({ body }) =>
+      buildPlayer({ weeklySpendLimit: body.amountCents }),
+    );
 
     await pressButton(user, 'Save limit');
 
@@ -68,7 +70,9 @@ describe('the weekly limit', () => {
 
 describe('self-exclusion', () => {
   async function chooseSixMonths(response) {
-    const rendered = await renderScreen('SelfExclusion', { api: { 'POST /me/self-exclusion': response } });
+    const rendered = await renderScreen('SelfExclusion', {
+      api: { 'POST /me/self-exclusion': response },
+    });
     await rendered.user.press(await screen.findByRole('radio', { name: '6 months' }));
     await pressButton(rendered.user, /^Exclude me until/);
     return rendered;
@@ -87,7 +91,9 @@ describe('self-exclusion', () => {
 
     await pressButton(user, 'Yes, exclude me');
 
-    expect(await screen.findByRole('heading', { name: 'Self-excluded until 11 Jul 2099' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('heading', { name: 'Self-excluded until 11 Jul 2099' }),
+    ).toBeOnTheScreen();
     expect(api.getRequests('POST /me/self-exclusion')[0].body).toEqual({ months: 6 });
   });
 

@@ -51,7 +51,10 @@ describe('signing out', () => {
   });
 
   it('removes the token from the phone without the server', async () => {
-    const { services } = await signOut({ 'GET /me': failConnection, 'POST /auth/logout': failConnection });
+    const { services } = await signOut({
+      'GET /me': failConnection,
+      'POST /auth/logout': failConnection,
+    });
 
     await waitFor(async () => expect(await services.tokenStorage.read()).toBeNull());
   });

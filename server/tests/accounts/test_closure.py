@@ -1,4 +1,3 @@
-
 import pytest
 
 from dev.draws import run_draw
