@@ -21,6 +21,14 @@ class CalendarDraw:
     opens_at: datetime | None
     closes_at: datetime
 
+    @property
+    def weekday(self) -> str:
+        return WEEKDAYS[self.closes_at.astimezone(NEW_ZEALAND).weekday()]
+
+    @property
+    def close_time(self) -> time:
+        return self.closes_at.astimezone(NEW_ZEALAND).time()
+
 
 def count_weekly_draws(game: GameCode) -> int:
     schedule = GAME_RULES[game].schedule
@@ -50,18 +58,18 @@ def list_calendar_draws(game: GameCode) -> list[CalendarDraw]:
     ]
 
 
+def list_starting_draws(game: GameCode) -> list[CalendarDraw]:
+    """Return the next week of draws to open. A subscription starts with one of them."""
+    return list_calendar_draws(game)[1:]
+
+
 def find_first_draw(game: GameCode, weekday: str | None, close_time: time | None) -> CalendarDraw:
     """Return the next draw to open, on `weekday` at `close_time` if those are given."""
     return next(
         draw
-        for draw in list_calendar_draws(game)[1:]
-        if weekday is None or _get_weekday_and_time(draw.closes_at) == (weekday, close_time)
+        for draw in list_starting_draws(game)
+        if weekday is None or (draw.weekday, draw.close_time) == (weekday, close_time)
     )
-
-
-def _get_weekday_and_time(closes_at: datetime) -> tuple[str, time]:
-    local_time = closes_at.astimezone(NEW_ZEALAND)
-    return WEEKDAYS[local_time.weekday()], local_time.time()
 
 
 def advance_draw_number(draw_number: int, interval: int, min_number: int) -> int:

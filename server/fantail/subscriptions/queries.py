@@ -10,6 +10,7 @@ from fantail.pagination import Page, paginate
 from fantail.subscriptions.draw_calendar import (
     CalendarDraw,
     advance_draw_number,
+    count_weekly_draws,
     get_draw_interval,
     list_calendar_draws,
 )
@@ -27,6 +28,11 @@ class SubscriptionView:
     @property
     def game(self) -> GameCode:
         return self.subscription.game
+
+    @property
+    def weekly_cost_cents(self) -> int:
+        interval = get_draw_interval(self.game, self.subscription.frequency)
+        return self.subscription.cost_cents * count_weekly_draws(self.game) // interval
 
 
 def build_views(subscriptions: Sequence[Subscription]) -> list[SubscriptionView]:

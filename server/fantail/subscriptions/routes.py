@@ -8,11 +8,14 @@ from fantail.database import get_session
 from fantail.location.service import validate_location_fix
 from fantail.pagination import Page
 from fantail.subscriptions import queries, service
+from fantail.subscriptions.draw_calendar import CalendarDraw, list_starting_draws
 from fantail.subscriptions.models import Subscription
 from fantail.subscriptions.queries import SubscriptionView
 from fantail.subscriptions.schemas import (
     NewSubscriptionSchema,
     ResumeSchema,
+    SubscriptionDrawPageSchema,
+    SubscriptionDrawQuerySchema,
     SubscriptionPageSchema,
     SubscriptionQuerySchema,
     SubscriptionSchema,
@@ -21,6 +24,14 @@ from fantail.tickets.results import TicketResult
 from fantail.tickets.schemas import TicketPageSchema
 
 blueprint = Blueprint("subscriptions", __name__, description="Recurring ticket purchases")
+
+
+@blueprint.get("/subscription-draws")
+@blueprint.arguments(SubscriptionDrawQuerySchema, location="query")
+@blueprint.response(200, SubscriptionDrawPageSchema)
+def list_subscription_draws(query: dict[str, Any]) -> Page[CalendarDraw]:
+    """List a game's next week of draws to open. A new subscription starts with one of them."""
+    return Page(list_starting_draws(query["game"]))
 
 
 @blueprint.get("/subscriptions")

@@ -38,6 +38,16 @@ class SubscriptionDrawSchema(ApiSchema):
         metadata={"description": "When the ticket is bought. Null if the draw is on sale."},
     )
     closes_at = fields.DateTime(required=True)
+    weekday = fields.String(required=True)
+    close_time = fields.Time(TIME_FORMAT, required=True)
+
+
+class SubscriptionDrawPageSchema(PageSchema):
+    items = fields.List(fields.Nested(SubscriptionDrawSchema), required=True)
+
+
+class SubscriptionDrawQuerySchema(ApiSchema):
+    game = fields.Enum(GameCode, by_value=True, required=True)
 
 
 class SubscriptionSchema(ApiSchema):
@@ -67,6 +77,7 @@ class SubscriptionSchema(ApiSchema):
     cost_cents = fields.Integer(
         required=True, attribute="subscription.cost_cents", metadata={"description": "One draw."}
     )
+    weekly_cost_cents = fields.Integer(required=True)
     next_draw_id = fields.String(
         required=True, allow_none=True, attribute="next_draw.id", dump_default=None
     )

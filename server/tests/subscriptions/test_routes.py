@@ -31,7 +31,23 @@ def test_new_subscription_starts_with_the_next_draw_to_open(client, player):
         "number": 2,
         "opensAt": "2027-01-13T06:30:00+00:00",
         "closesAt": "2027-01-16T06:30:00+00:00",
+        "weekday": "Sat",
+        "closeTime": "19:30",
     }
+
+
+def test_starting_draws_are_the_next_week_to_open(client):
+    draws = client.get("/subscription-draws?game=main").json["items"]
+
+    assert [(draw["id"], draw["weekday"]) for draw in draws] == [("main-2", "Sat"), ("main-3", "Wed")]
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_cents"),
+    [({}, 1_40), ({"frequency": "weekly", "weekday": "Sat"}, 70), (KENO_FIELDS, 28_00)],
+)
+def test_weekly_cost_counts_a_week_of_draws(client, player, overrides, expected_cents):
+    assert post_subscription(client, player, **overrides).json["weeklyCostCents"] == expected_cents
 
 
 def test_creation_moves_no_money(client, player, scheduler):
