@@ -38,7 +38,7 @@ def create_subscriptions(context: SeedContext) -> None:
     save_preference(player_id, True, REMINDER_LEAD_HOURS)
 
 
-def run_due_work(context: SeedContext) -> None:
+def run_due_work() -> None:
     get_session().commit()
     buy_due_tickets()
     add_due_notifications()
@@ -47,12 +47,12 @@ def run_due_work(context: SeedContext) -> None:
 def add_reminder(context: SeedContext) -> None:
     closes_at = find_draw_on_sale(GameCode.MAIN).closes_at
     context.advance_to(closes_at - timedelta(hours=REMINDER_LEAD_HOURS))
-    run_due_work(context)
+    run_due_work()
 
 
 def finish_inbox(context: SeedContext) -> None:
     """Mark the history as pushed and its older part as read, and give the player a device."""
-    run_due_work(context)
+    run_due_work()
     session = get_session()
     session.execute(update(Notification).values(push_pending=False))
     session.execute(
