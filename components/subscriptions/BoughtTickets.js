@@ -22,7 +22,9 @@ export default function BoughtTickets({ subscription }) {
   return (
     <>
       <SectionHeading
-        title={ticketCount > 0 ? `Tickets bought (${formatInteger(ticketCount)})` : 'Tickets bought'}
+        title={
+          ticketCount > 0 ? `Tickets bought (${formatInteger(ticketCount)})` : 'Tickets bought'
+        }
       />
       {ticketCount > 0 ? (
         <TicketRows subscription={subscription} />

@@ -19,8 +19,8 @@ export default function PlanSummary({ game, firstDraw, costCents, weeklyCostCent
         <Divider />
         <KeyValueRow emphasis label="Each week" value={formatCents(weeklyCostCents)} />
         <Text variant="caption" color="dim">
-          Nothing is charged now. Each ticket is paid from your wallet when its draw goes on sale, so
-          the draw on sale now isn’t included.
+          Nothing is charged now. Each ticket is paid from your wallet when its draw goes on sale,
+          so the draw on sale now isn’t included.
         </Text>
       </Card>
       {weeklyCostCents > player?.weeklySpendLimit && (

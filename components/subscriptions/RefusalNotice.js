@@ -15,15 +15,23 @@ export default function RefusalNotice({ subscription }) {
   if (refusal === null) return null;
 
   const cost = formatCents(costCents);
-  const deadline = nextDraw && `${formatTime(nextDraw.closesAt)} on ${formatDay(nextDraw.closesAt)}`;
+  const deadline =
+    nextDraw && `${formatTime(nextDraw.closesAt)} on ${formatDay(nextDraw.closesAt)}`;
   const shortfallCents = costCents - (wallet?.availableCents ?? 0);
-  const buildAction = (label, ...route) => ({ label, onPress: () => navigation.navigate(...route) });
+  const buildAction = (label, ...route) => ({
+    label,
+    onPress: () => navigation.navigate(...route),
+  });
 
   const notices = {
     insufficient_funds: {
       title: 'Your next ticket isn’t bought yet',
       message: `It costs ${cost}. If you top up before ${deadline}, we’ll buy it straight away.`,
-      action: buildAction('Top up', 'TopUp', shortfallCents > 0 ? { amountCents: shortfallCents } : {}),
+      action: buildAction(
+        'Top up',
+        'TopUp',
+        shortfallCents > 0 ? { amountCents: shortfallCents } : {},
+      ),
     },
     weekly_limit_exceeded: {
       title: 'Your weekly limit stopped this ticket',

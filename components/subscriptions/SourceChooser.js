@@ -42,10 +42,22 @@ export default function SourceChooser({ onSelect }) {
       <SectionHeading variant="overline" title="Or use numbers you have" />
       <ListCard>
         <ListRow icon="heart" title="From a favourite" onPress={() => setOpenPicker('favourite')} />
-        <ListRow icon="ticket-confirmation" title="From a ticket" onPress={() => setOpenPicker('ticket')} />
+        <ListRow
+          icon="ticket-confirmation"
+          title="From a ticket"
+          onPress={() => setOpenPicker('ticket')}
+        />
       </ListCard>
-      <FavouritePicker visible={openPicker === 'favourite'} onSelect={selectLines} onClose={closePicker} />
-      <TicketPicker visible={openPicker === 'ticket'} onSelect={selectLines} onClose={closePicker} />
+      <FavouritePicker
+        visible={openPicker === 'favourite'}
+        onSelect={selectLines}
+        onClose={closePicker}
+      />
+      <TicketPicker
+        visible={openPicker === 'ticket'}
+        onSelect={selectLines}
+        onClose={closePicker}
+      />
     </>
   );
 }

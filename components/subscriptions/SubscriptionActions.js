@@ -52,9 +52,20 @@ export default function SubscriptionActions({ subscription }) {
     <>
       <ButtonRow>
         {status === 'paused' ? (
-          <Button icon="play" label="Resume" busy={resuming.isPending} onPress={() => resuming.submit()} />
+          <Button
+            icon="play"
+            label="Resume"
+            busy={resuming.isPending}
+            onPress={() => resuming.submit()}
+          />
         ) : (
-          <Button variant="secondary" icon="pause" label="Pause" busy={pausing.isPending} onPress={pauseSubscription} />
+          <Button
+            variant="secondary"
+            icon="pause"
+            label="Pause"
+            busy={pausing.isPending}
+            onPress={pauseSubscription}
+          />
         )}
         <Button
           variant="secondary"

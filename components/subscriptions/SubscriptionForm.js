@@ -87,7 +87,9 @@ export default function SubscriptionForm({ selection }) {
 
   const footer = (
     <>
-      {hasSubmitted && !editor.isValid && <Notice tone="error" message={editor.validationMessage} />}
+      {hasSubmitted && !editor.isValid && (
+        <Notice tone="error" message={editor.validationMessage} />
+      )}
       {creation.error && editor.isValid && (
         <Notice
           tone="error"

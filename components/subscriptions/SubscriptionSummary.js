@@ -16,7 +16,8 @@ import RefusalNotice from './RefusalNotice';
 
 export default function SubscriptionSummary({ subscription }) {
   const { game, withBonus, lines, costCents, weeklyCostCents, nextDraw, createdAt } = subscription;
-  const weeklyCost = weeklyCostCents === costCents ? '' : ` · ${formatCents(weeklyCostCents)} a week`;
+  const weeklyCost =
+    weeklyCostCents === costCents ? '' : ` · ${formatCents(weeklyCostCents)} a week`;
 
   return (
     <>

@@ -49,7 +49,11 @@ export default function SubscriptionDetailScreen({ navigation, route }) {
             }}
           />
         ) : (
-          <QueryState query={query} skeleton={SKELETON} errorTitle="We couldn’t load this subscription">
+          <QueryState
+            query={query}
+            skeleton={SKELETON}
+            errorTitle="We couldn’t load this subscription"
+          >
             {(subscription) => (
               <>
                 <SubscriptionSummary subscription={subscription} />

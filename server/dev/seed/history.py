@@ -8,7 +8,7 @@ from sqlalchemy import insert
 
 from dev.draws import run_draw
 from dev.players import add_funds, add_verified_bank_account, create_player
-from dev.seed import favourites, tickets, wallet
+from dev.seed import favourites, subscriptions, tickets, wallet
 from dev.seed.context import SeedContext
 from dev.settings import load_dev_accounts
 from dev.stores import generate_stores
@@ -50,13 +50,17 @@ def seed_history(clock: FakeClock) -> None:
     context.advance_to(previous_close - timedelta(hours=30))
     wallet.seed_past_payments(context)
     tickets.buy_for_previous_draw(context)
+    subscriptions.create_subscriptions(context)
     context.hold_draw(GameCode.MAIN, tickets.PREVIOUS_MAIN_RESULT)
+    subscriptions.run_due_work()
 
     context.advance_to(latest_close - timedelta(hours=30))
     find_draw_on_sale(GameCode.BONUS).jackpot_cents = 16_000_000_00
     tickets.buy_for_latest_draw(context)
     ticket_to_claim = favourites.sell_ticket_to_claim(context)
+    subscriptions.add_reminder(context)
     context.hold_draw(GameCode.MAIN, tickets.LATEST_MAIN_RESULT)
+    subscriptions.run_due_work()
 
     context.advance_to(now)
     tickets.buy_for_next_draw(context)
@@ -64,6 +68,7 @@ def seed_history(clock: FakeClock) -> None:
     favourites.sell_cancelled_ticket(context)
     favourites.create_favourites(context)
     wallet.seed_pending_withdrawal(context)
+    subscriptions.finish_inbox(context)
     get_session().commit()
 
 

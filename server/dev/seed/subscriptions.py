@@ -32,7 +32,9 @@ CANCELLED_PLAN = SubscriptionPlan(GameCode.TARGET, [Line((2, 7, 0, 3, 9, 5))])
 
 def create_subscriptions(context: SeedContext) -> None:
     player_id = context.player_id
-    service.cancel_subscription(player_id, service.create_subscription(player_id, CANCELLED_PLAN).id)
+    service.cancel_subscription(
+        player_id, service.create_subscription(player_id, CANCELLED_PLAN).id
+    )
     service.pause_subscription(player_id, service.create_subscription(player_id, PAUSED_PLAN).id)
     service.create_subscription(player_id, RUNNING_PLAN)
     save_preference(player_id, True, REMINDER_LEAD_HOURS)

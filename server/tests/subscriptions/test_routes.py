@@ -39,7 +39,10 @@ def test_new_subscription_starts_with_the_next_draw_to_open(client, player):
 def test_starting_draws_are_the_next_week_to_open(client):
     draws = client.get("/subscription-draws?game=main").json["items"]
 
-    assert [(draw["id"], draw["weekday"]) for draw in draws] == [("main-2", "Sat"), ("main-3", "Wed")]
+    assert [(draw["id"], draw["weekday"]) for draw in draws] == [
+        ("main-2", "Sat"),
+        ("main-3", "Wed"),
+    ]
 
 
 @pytest.mark.parametrize(
