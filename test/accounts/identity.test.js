@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import VerificationBanner from '../../components/accounts/VerificationBanner';
 import { buildPlayer } from '../fixtures/player';
 import { failConnection } from '../support/fakeApi';
+import { createFakePhotoPicker, TEST_PHOTO } from '../support/fakeServices';
 import { renderComponent, renderScreen } from '../support/render';
 import { buildUnverifiedPlayer, pressButton } from './support';
 
-const PHOTO = { uri: 'file:///cache/licence.jpg', file: new Blob(['photo']) };
 const IN_REVIEW_PLAYER = buildUnverifiedPlayer({ identityStatus: 'inReview' });
 
 function renderIdentityCheck({
@@ -13,16 +13,9 @@ function renderIdentityCheck({
   upload = IN_REVIEW_PLAYER,
   picker,
 } = {}) {
-  const photoPicker = {
-    requestCameraPermission: async () => true,
-    takePhoto: async () => PHOTO,
-    choosePhoto: async () => PHOTO,
-    deletePhoto: jest.fn(),
-    ...picker,
-  };
   return renderScreen('VerifyIdentity', {
     api: { 'GET /me': player, 'POST /me/identity-document': upload },
-    services: { photoPicker },
+    services: { photoPicker: createFakePhotoPicker(picker) },
   });
 }
 
@@ -69,7 +62,7 @@ describe('the identity check', () => {
 
     await sendPhoto(user);
 
-    await waitFor(() => expect(services.photoPicker.deletePhoto).toHaveBeenCalledWith(PHOTO));
+    await waitFor(() => expect(services.photoPicker.deletePhoto).toHaveBeenCalledWith(TEST_PHOTO));
   });
 
   it('keeps the photo when the upload fails', async () => {

@@ -71,6 +71,19 @@ export function createFakeLocation(overrides) {
   };
 }
 
+export const TEST_PHOTO = { uri: 'file:///cache/licence.jpg', file: new Blob(['photo']) };
+
+export function createFakePhotoPicker(overrides) {
+  return {
+    requestCameraPermission: async () => true,
+    takePhoto: async () => TEST_PHOTO,
+    choosePhoto: async () => TEST_PHOTO,
+    deletePhoto: jest.fn(),
+    openSettings: jest.fn(async () => {}),
+    ...overrides,
+  };
+}
+
 export function createFakeServices({ fakeApi, isSignedIn, isOnline }) {
   return {
     api: createApiClient({ baseUrl: API_URL, fetch: fakeApi.fetch }),
@@ -82,6 +95,7 @@ export function createFakeServices({ fakeApi, isSignedIn, isOnline }) {
     imageSharing: { shareView: jest.fn(async () => {}) },
     location: createFakeLocation(),
     map: { StoreMap: null, openDirections: jest.fn(async () => {}) },
+    photoPicker: createFakePhotoPicker(),
     push: createFakePush(),
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(isSignedIn ? TEST_SESSION : null),
