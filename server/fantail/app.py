@@ -21,6 +21,7 @@ from fantail.api.sockets import configure_sockets
 from fantail.database import configure_database
 from fantail.draws import cli as draw_cli
 from fantail.draws import routes as draw_routes
+from fantail.draws.cache import configure_draw_cache
 from fantail.favourites import routes as favourite_routes
 from fantail.idempotency import routes as idempotency_routes
 from fantail.location import routes as location_routes
@@ -76,7 +77,7 @@ class FantailApi(Api):
 def create_app(settings: Settings, services: Services) -> Flask:
     app = Flask("fantail", static_folder=None)
     app.json = OrjsonProvider(app)
-    app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=settings.max_body_bytes)
+    app.config["MAX_CONTENT_LENGTH"] = settings.max_body_bytes
     app.extensions["settings"] = settings
     app.extensions["services"] = services
 
@@ -84,6 +85,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
     configure_database(app, settings)
     configure_rate_limits(app, settings)
     configure_public_cache(app, settings)
+    configure_draw_cache(app)
     configure_mail(app, settings)
     configure_celery(app, settings)
     configure_sockets(app, settings)

@@ -75,6 +75,15 @@ def get_session() -> Session:
     return cast(Session, session)
 
 
+def disable_transaction() -> None:
+    """Run a read-only request's statements in autocommit mode. Call it before the first.
+
+    It saves the BEGIN and ROLLBACK round trips, and psycopg discards a connection's prepared
+    statements at each ROLLBACK.
+    """
+    get_session().connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def _close_session(_error: BaseException | None) -> None:
     session = g.pop("database_session", None)
     if session is not None:

@@ -6,8 +6,6 @@ from typing import Any, Literal
 from alembic import context
 from sqlalchemy import NullPool, TypeDecorator, create_engine
 
-import fantail.app
-import fantail.audit  # noqa: F401
 from fantail.database import Base, build_engine_url
 
 

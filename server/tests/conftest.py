@@ -62,6 +62,7 @@ def app(shared_app):
     shared_app.extensions["celery"].set_default()
     with shared_app.app_context():
         limiter.reset()
+        shared_app.extensions["settled_draws"].clear()
         for table in reversed(Base.metadata.sorted_tables):
             get_session().execute(table.delete())
         advance_draws()

@@ -25,6 +25,10 @@ class ArgumentsParser(FlaskParser):
 class Blueprint(flask_smorest.Blueprint):
     ARGUMENTS_PARSER = ArgumentsParser()
 
+    def arguments(self, schema: type[Schema], **options: Any) -> Any:
+        # Given a class, webargs would build the schema again for every request.
+        return super().arguments(schema(), **options)
+
 
 class IdConverter(BaseConverter):
     regex = ID_PATTERN

@@ -39,6 +39,13 @@ class Id(fields.String):
         return int(text)
 
 
+class PrebuiltList(fields.List[Any]):
+    """A list whose items already have the JSON form that its inner schema documents."""
+
+    def _serialize(self, value: Any, attr: Any, obj: Any, **kwargs: Any) -> Any:
+        return value
+
+
 class ErrorSchema(ApiSchema):
     code = fields.String(required=True)
     message = fields.String(required=True)

@@ -16,6 +16,7 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
     socket_server = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="gevent",
+        manage_session=False,
         message_queue=settings.redis_url,
         channel=REDIS_CHANNEL,
         # Long polling needs sticky sessions, which gunicorn's workers do not have.

@@ -1,9 +1,13 @@
 """The JSON form of lines, for every schema that holds them."""
 
-from typing import Any
+from typing import Annotated, Any, NotRequired
 
+import pydantic
 from marshmallow import ValidationError, fields
+from marshmallow.exceptions import SCHEMA
 from marshmallow.utils import get_value
+from pydantic import ConfigDict, Field, TypeAdapter
+from typing_extensions import TypedDict
 
 from fantail.api.schemas import ApiSchema
 from fantail.games.lines import Line
@@ -18,6 +22,19 @@ class LineSchema(ApiSchema):
     )
 
 
+class _LineInput(TypedDict):
+    numbers: list[int]
+    bonus: NotRequired[int | None]
+    spots: NotRequired[int | None]
+
+
+# LineSchema documents the shape. Loading ten lines through it costs a quarter of a purchase's CPU.
+_line_inputs = TypeAdapter(
+    Annotated[list[_LineInput], Field(max_length=MAX_LINE_COUNT)],
+    config=ConfigDict(strict=True, extra="forbid"),
+)
+
+
 class Lines(fields.List[Any]):
     """A list of `Line`. The object that is dumped also needs a `game`."""
 
@@ -25,11 +42,12 @@ class Lines(fields.List[Any]):
         super().__init__(fields.Nested(LineSchema), **kwargs)
 
     def _deserialize(self, value: Any, attr: Any, data: Any, **kwargs: Any) -> list[Any]:
-        if isinstance(value, list) and len(value) > MAX_LINE_COUNT:
-            raise ValidationError(
-                f"Expected at most {MAX_LINE_COUNT} lines, received {len(value)}."
-            )
-        items: list[Any] = super()._deserialize(value, attr, data, **kwargs)
+        try:
+            items: list[_LineInput] = _line_inputs.validate_python(value)
+        except pydantic.ValidationError as error:
+            first_error = error.errors()[0]
+            path = ".".join(map(str, first_error["loc"])) or SCHEMA
+            raise ValidationError({path: [f"{first_error['msg']}."]}) from error
         return [Line(tuple(item["numbers"]), item.get("bonus")) for item in items]
 
     def _serialize(self, value: Any, attr: Any, obj: Any, **kwargs: Any) -> list[Any]:

@@ -4,6 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
+from sqlalchemy import insert
+
 from fantail.database import get_session
 from fantail.draws.models import Draw
 from fantail.games.lines import Line, validate_lines
@@ -12,6 +14,8 @@ from fantail.games.rules import GameCode
 from fantail.services import get_current_time
 from fantail.tickets.models import Ticket
 from fantail.tickets.serials import generate_serial
+
+_INSERT_TICKET = insert(Ticket).returning(Ticket.id)
 
 
 @dataclass(frozen=True)
@@ -29,21 +33,19 @@ class Order:
 
 
 def insert_ticket(order: Order, draws: Sequence[Draw], **channel_columns: Any) -> Ticket:
-    """Insert a ticket for `draws`, which `lock_draws_for_sale` returned."""
-    ticket = Ticket(
-        serial=generate_serial(),
-        game=order.game,
-        lines=order.lines,
-        with_bonus=order.with_bonus,
-        first_draw_number=draws[0].number,
-        last_draw_number=draws[-1].number,
-        cost_cents=calculate_ticket_cost(
+    """Insert a ticket for `draws`, which `lock_draws_for_sale` returned. It is in no session."""
+    columns = {
+        "serial": generate_serial(),
+        "game": order.game,
+        "lines": order.lines,
+        "with_bonus": order.with_bonus,
+        "first_draw_number": draws[0].number,
+        "last_draw_number": draws[-1].number,
+        "cost_cents": calculate_ticket_cost(
             order.game, len(order.lines), order.with_bonus, len(draws)
         ),
-        created_at=get_current_time(),
+        "created_at": get_current_time(),
         **channel_columns,
-    )
-    session = get_session()
-    session.add(ticket)
-    session.flush()
-    return ticket
+    }
+    ticket_id = get_session().connection().execute(_INSERT_TICKET, columns).scalar_one()
+    return Ticket(id=ticket_id, **columns)

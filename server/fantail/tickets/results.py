@@ -1,12 +1,14 @@
 """A ticket's matches and prizes in each of its draws, for ticket detail and for scans."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from typing import TypedDict
 
-from sqlalchemy import ARRAY, BigInteger, Text, any_, bindparam, select
+from sqlalchemy import ARRAY, BigInteger, any_, bindparam, select
 
 from fantail.database import get_session
+from fantail.draws.cache import load_draws
 from fantail.draws.models import Draw, DrawStatus, format_draw_id
 from fantail.games import matching
 from fantail.games.lines import Line
@@ -16,7 +18,6 @@ from fantail.services import get_current_time
 from fantail.settlement.models import Prize, PrizeStatus
 from fantail.tickets.models import Ticket
 
-_SELECT_DRAWS = select(Draw).where(Draw.id == any_(bindparam("ids", type_=ARRAY(Text))))
 _SELECT_PRIZES = select(Prize).where(
     Prize.ticket_id == any_(bindparam("ids", type_=ARRAY(BigInteger)))
 )
@@ -28,14 +29,18 @@ class TicketStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
-@dataclass(frozen=True, slots=True)
-class LineResult:
-    matched_indexes: list[int]
-    extra_matched: bool
-    bonus_matched: bool
-    distance: int | None
-    division: int | None
-    prize_cents: int | None
+# In JSON form, since a page of tickets can hold thousands.
+LineResult = TypedDict(  # noqa: UP013
+    "LineResult",
+    {
+        "matchedIndexes": list[int],
+        "extraMatched": bool,
+        "bonusMatched": bool,
+        "distance": int | None,
+        "division": int | None,
+        "prizeCents": int | None,
+    },
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -86,22 +91,36 @@ class TicketResult:
         return sum(entry.prize_cents or 0 for entry in self.draws if entry.prize_status == status)
 
 
+class PrizeMismatchError(RuntimeError):
+    """The lines and the recorded prize disagree. Showing either amount could be a wrong answer."""
+
+
 def load_ticket_results(tickets: Sequence[Ticket]) -> list[TicketResult]:
-    """Evaluate `tickets` with two statements, whatever their number."""
-    session = get_session()
-    draw_ids = {
-        format_draw_id(game, number)
-        for ticket in tickets
-        for game in get_prize_games(ticket.game)
-        for number in ticket.draw_numbers
-    }
+    """Evaluate `tickets` with at most two statements, whatever their number."""
     # Draws are read first: a draw becomes settled only after all its prizes are committed.
-    draws = {draw.id: draw for draw in session.scalars(_SELECT_DRAWS, {"ids": list(draw_ids)})}
-    prizes = {
-        (prize.ticket_id, prize.draw_id): prize
-        for prize in session.scalars(_SELECT_PRIZES, {"ids": [ticket.id for ticket in tickets]})
-    }
+    draws = load_ticket_draws(tickets)
+    prizes = load_prizes(tickets)
     return [evaluate_ticket(ticket, draws, prizes) for ticket in tickets]
+
+
+def load_ticket_draws(tickets: Sequence[Ticket]) -> dict[str, Draw]:
+    return load_draws(
+        {
+            format_draw_id(game, number)
+            for ticket in tickets
+            for game in get_prize_games(ticket.game)
+            for number in ticket.draw_numbers
+        }
+    )
+
+
+def load_prizes(tickets: Sequence[Ticket]) -> dict[tuple[int, str], Prize]:
+    ticket_ids = [ticket.id for ticket in tickets]
+    return index_prizes(get_session().scalars(_SELECT_PRIZES, {"ids": ticket_ids}))
+
+
+def index_prizes(prizes: Iterable[Prize]) -> dict[tuple[int, str], Prize]:
+    return {(prize.ticket_id, prize.draw_id): prize for prize in prizes}
 
 
 def evaluate_ticket(
@@ -129,11 +148,10 @@ def _evaluate_draw(
 
     bonus_draw = draws[format_draw_id(GameCode.BONUS, draw.number)] if ticket.with_bonus else None
     lines = [_evaluate_line(ticket.game, line, result, draw, bonus_draw) for line in ticket.lines]
-    prize_cents = sum(line.prize_cents or 0 for line in lines)
+    prize_cents = sum(line["prizeCents"] or 0 for line in lines)
     recorded_cents = prize.amount_cents if prize else 0
     if prize_cents != recorded_cents:
-        # Failing shows "couldn't check", which is safe; either amount could be a wrong answer.
-        raise RuntimeError(
+        raise PrizeMismatchError(
             f"Ticket {ticket.id} wins {prize_cents} cents in draw {draw.id}, "
             f"but settlement recorded {recorded_cents}."
         )
@@ -154,14 +172,14 @@ def _evaluate_line(
     if prize_cents is not None and bonus_draw is not None and bonus_matched:
         prize_cents += _get_dividend_cents(bonus_draw, division)
     is_target = game == GameCode.TARGET
-    return LineResult(
-        matched_indexes=matching.find_matched_indexes(game, line, result),
-        extra_matched=result.extra_ball in line.numbers,
-        bonus_matched=bonus_matched,
-        distance=matching.calculate_target_distance(line.numbers, result) if is_target else None,
-        division=division,
-        prize_cents=prize_cents,
-    )
+    return {
+        "matchedIndexes": matching.find_matched_indexes(game, line, result),
+        "extraMatched": result.extra_ball in line.numbers,
+        "bonusMatched": bonus_matched,
+        "distance": matching.calculate_target_distance(line.numbers, result) if is_target else None,
+        "division": division,
+        "prizeCents": prize_cents,
+    }
 
 
 def _get_dividend_cents(draw: Draw, division: int | None) -> int:

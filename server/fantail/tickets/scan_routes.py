@@ -7,9 +7,10 @@ from marshmallow import fields
 from fantail.api.blueprint import Blueprint
 from fantail.api.rate_limits import limiter
 from fantail.api.schemas import ApiSchema, Text
+from fantail.database import disable_transaction
 from fantail.services import get_settings
 from fantail.tickets import scan
-from fantail.tickets.results import TicketResult, load_ticket_results
+from fantail.tickets.results import TicketResult
 from fantail.tickets.schemas import TicketResultSchema
 
 blueprint = Blueprint("scan", __name__, description="Paper ticket checks")
@@ -35,12 +36,12 @@ class ScanSchema(TicketResultSchema):
 @blueprint.response(200, ScanSchema)
 def scan_ticket(serial: str, client_id: UUID | None) -> TicketResult:
     """Check a paper ticket. An unknown serial is 404 `ticket_not_recognised`."""
+    disable_transaction()
     try:
-        ticket = scan.get_paper_ticket(serial)
+        return scan.check_paper_ticket(serial)
     except scan.TicketNotRecognisedError:
         _count_unknown_serial(client_id)
         raise
-    return load_ticket_results([ticket])[0]
 
 
 def _get_client_key() -> str:

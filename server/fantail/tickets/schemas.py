@@ -1,6 +1,6 @@
 from marshmallow import fields, validate
 
-from fantail.api.schemas import ApiSchema, Id, PageQuerySchema, PageSchema, Text
+from fantail.api.schemas import ApiSchema, Id, PageQuerySchema, PageSchema, PrebuiltList, Text
 from fantail.draws.models import DrawStatus
 from fantail.games.rules import MAX_DRAW_COUNT, GameCode
 from fantail.location.schemas import LocationSchema
@@ -52,10 +52,10 @@ class TicketDrawSchema(ApiSchema):
     status = fields.Enum(DrawStatus, by_value=True, required=True, attribute="draw.status")
     closes_at = fields.DateTime(required=True, attribute="draw.closes_at")
     draw_at = fields.DateTime(required=True, attribute="draw.draw_at")
-    result = fields.List(fields.Integer(), required=True, allow_none=True, attribute="draw.result")
+    result = PrebuiltList(fields.Integer(), required=True, allow_none=True, attribute="draw.result")
     extra_ball = fields.Integer(required=True, allow_none=True, attribute="draw.extra_ball")
     bonus_ball = fields.Integer(required=True, allow_none=True, attribute="draw.bonus_ball")
-    lines = fields.List(
+    lines = PrebuiltList(
         fields.Nested(LineResultSchema),
         required=True,
         metadata={"description": "One for each ticket line. Empty until the draw is drawn."},

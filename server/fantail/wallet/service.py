@@ -28,6 +28,26 @@ _SUM_PURCHASES = select(func.coalesce(-func.sum(Transaction.amount_cents), 0)).w
     Transaction.type == literal_column("'purchase'"),
     Transaction.at > bindparam("since"),
 )
+_new_transaction = (
+    insert(Transaction)
+    .values(
+        player_id=bindparam("new_player_id"),
+        type=bindparam("type"),
+        amount_cents=bindparam("amount_cents"),
+        status=TransactionStatus.DONE,
+        ref=bindparam("ref"),
+        details=bindparam("details"),
+        idempotency_key=bindparam("idempotency_key"),
+        at=bindparam("at"),
+    )
+    .returning(Transaction.player_id, Transaction.amount_cents)
+    .cte()
+)
+_POST_TRANSACTION = (
+    update(Wallet)
+    .where(Wallet.player_id == _new_transaction.c.player_id)
+    .values(balance_cents=Wallet.balance_cents + _new_transaction.c.amount_cents)
+)
 
 
 def get_wallet(player_id: int) -> Wallet:
@@ -105,14 +125,6 @@ def debit_wallet(
     )
 
 
-_INSERT_TRANSACTION = insert(Transaction)
-_ADD_TO_BALANCE = (
-    update(Wallet)
-    .where(Wallet.player_id == bindparam("wallet_id"))
-    .values(balance_cents=Wallet.balance_cents + bindparam("amount_cents"))
-)
-
-
 def post_transaction(
     player_id: int,
     transaction_type: TransactionType,
@@ -126,15 +138,12 @@ def post_transaction(
 
     A Wallet object that was loaded earlier keeps its old balance.
     """
-    connection = get_session().connection()
-    connection.execute(_ADD_TO_BALANCE, {"wallet_id": player_id, "amount_cents": amount_cents})
-    connection.execute(
-        _INSERT_TRANSACTION,
+    get_session().connection().execute(
+        _POST_TRANSACTION,
         {
-            "player_id": player_id,
+            "new_player_id": player_id,
             "type": transaction_type,
             "amount_cents": amount_cents,
-            "status": TransactionStatus.DONE,
             "ref": ref,
             "details": details,
             "idempotency_key": idempotency_key,
