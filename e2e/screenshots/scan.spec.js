@@ -145,7 +145,11 @@ test('camera offline', async ({ page, captureScreen }) => {
 });
 
 test('camera permission', async ({ page, captureScreen }) => {
-  const actions = { undetermined: 'Turn on camera', denied: 'Allow camera', blocked: 'Open Settings' };
+  const actions = {
+    undetermined: 'Turn on camera',
+    denied: 'Allow camera',
+    blocked: 'Open Settings',
+  };
   for (const [permission, name] of Object.entries(actions)) {
     await setCameraPermission(page, permission);
     await page.goto('/scan');
@@ -214,7 +218,9 @@ test('results and history', async ({ page, captureScreen }) => {
   ];
   for (const [ticketName, fileName, heading] of results) {
     await openPath(page, `/scans/${serials[ticketName]}`);
-    await expect(page.getByText(serials[ticketName].replace(/\B(?=(\d{4})+$)/g, ' '))).toBeVisible();
+    await expect(
+      page.getByText(serials[ticketName].replace(/\B(?=(\d{4})+$)/g, ' ')),
+    ).toBeVisible();
     await expect(getHeading(page, heading)).toBeVisible();
     await captureScreen(`scan-result-${fileName}`);
   }
