@@ -20,7 +20,7 @@ export const HELP_TOPICS = [
       {
         question: 'How do I get my prize?',
         answer:
-          'Smaller prizes on online tickets go into your wallet soon after the draw. A larger prize is marked “Claim in person” on the ticket. For a paper ticket, take the ticket itself to a store.',
+          'Smaller prizes on online tickets go into your wallet soon after the draw. For a paper ticket, take the ticket itself to any store. A larger prize is marked “Claim in person”: contact us for a time at our prize office, and bring photo ID and the ticket.',
         link: { label: 'Find a store', route: 'Stores' },
       },
     ],

@@ -4,7 +4,7 @@ export const SCAN_STATUSES = {
   unchecked: { label: 'We couldn’t check this ticket yet', icon: 'help', color: 'warning' },
   not_recognised: { label: 'Ticket not recognised', icon: 'alert-circle-outline', color: 'error' },
   winner: { label: 'Winner', icon: 'trophy', color: 'money' },
-  claim_in_person: { label: 'Winner: claim in person', icon: 'trophy-award', color: 'jackpot' },
+  claim_in_person: { label: 'Claim in person', icon: 'trophy-award', color: 'jackpot' },
   not_winner: { label: 'Not a winner', icon: 'minus-circle-outline', color: 'dim' },
   not_drawn: { label: 'Draw not yet held', icon: 'clock-outline', color: 'info' },
   settling: { label: 'Prizes being calculated', icon: 'timer-sand', color: 'info' },

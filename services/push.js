@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { toPermission } from './permissions';
 import { createPushApi } from './pushApi';
 
 // The server names this channel in every Android message.
@@ -12,14 +13,8 @@ const FOREGROUND_BEHAVIOUR = {
   shouldSetBadge: false,
 };
 
-/** @typedef {'granted' | 'undetermined' | 'denied' | 'blocked'} PushPermission */
 /** @typedef {{ token: string, platform: 'ios' | 'android' }} PushToken */
 /** @typedef {{ kind: string, ref?: string | null, id?: string }} NotificationData */
-
-/** @returns {PushPermission} `blocked` can only be changed in the system settings. */
-function toPermission({ status, canAskAgain }) {
-  return status === 'denied' && !canAskAgain ? 'blocked' : status;
-}
 
 /** @returns {PushToken} */
 function toPushToken({ type, data }) {

@@ -97,12 +97,12 @@ export function findReminderTime(result, now) {
 /** Splits `scans` into the history's sections. The prize that expires first leads `unclaimed`. */
 export function groupScans(scans) {
   const getDeadline = (scan) => Date.parse(findClaimDeadline(scan.result));
-  const withoutPrize = scans.filter((scan) => getUnclaimedCents(scan) === 0);
   return {
     unclaimed: scans
       .filter((scan) => getUnclaimedCents(scan) > 0)
       .sort((first, second) => getDeadline(first) - getDeadline(second)),
-    undecided: withoutPrize.filter((scan) => !isFinal(scan)),
-    final: withoutPrize.filter(isFinal),
+    undecided: scans.filter((scan) => getUnclaimedCents(scan) === 0 && !isFinal(scan)),
+    unrecognised: scans.filter((scan) => getScanStatus(scan) === 'not_recognised'),
+    final: scans.filter((scan) => FINAL_OUTCOMES.includes(getScanStatus(scan))),
   };
 }

@@ -22,7 +22,7 @@ function describeTicket({ serial, result }) {
   const { game, draws } = result;
   const drawText =
     draws.length === 1 ? formatDay(draws[0].drawAt) : formatCount(draws.length, 'draw');
-  return `${formatGameName(game)} · ${drawText} · ends ${serial.slice(-4)}`;
+  return `${formatGameName(game)} · ${drawText} · ends\u00a0${serial.slice(-4)}`;
 }
 
 /** Returns the text of a list row. */
@@ -54,8 +54,8 @@ function describeWin(result) {
     amountCents: unclaimedCents,
     message:
       result.claimInPersonCents > 0
-        ? `Claim in person by ${deadline}`
-        : `Take it to any store by ${deadline}`,
+        ? `Claim in person\nby ${deadline}`
+        : `Take it to any store\nby ${deadline}`,
   };
 }
 
@@ -64,7 +64,7 @@ function describeLoss({ draws }) {
     title: 'Not a winner',
     message:
       draws.length === 1
-        ? `This ticket didn’t win a prize in draw ${draws[0].number}.`
+        ? `Draw ${draws[0].number} is finished, and this ticket didn’t win a prize.`
         : `All ${draws.length} draws are finished, and this ticket didn’t win a prize.`,
   };
 }
@@ -80,15 +80,14 @@ function describeFutureDraw(result, now) {
   const subject = result.draws.length === 1 ? 'It’s' : 'The first draw is';
   return {
     title: 'Draw not yet held',
-    message: `${subject} on ${formatDrawTime(firstDraw)}. Keep your ticket safe until then.`,
+    message: `${subject} on ${formatDrawTime(firstDraw)}. Keep your ticket safe.`,
   };
 }
 
 function describeSettlement() {
   return {
     title: 'Prizes being calculated',
-    message:
-      'The numbers are drawn and we’re working out the prizes. Keep your ticket safe: this page updates by itself.',
+    message: 'The numbers are drawn. Keep your ticket safe while we work out what each line wins.',
   };
 }
 
@@ -104,7 +103,7 @@ function describeProgress(result, now) {
 function describePayment({ paidCents }) {
   return {
     title: 'Already paid',
-    message: `This ticket won ${formatCents(paidCents)}, and it has been paid. There’s nothing left to claim.`,
+    message: `This ticket won ${formatCents(paidCents)}, and it has been paid in full.`,
   };
 }
 
@@ -124,7 +123,7 @@ function describeCancellation() {
   return {
     title: 'Ticket cancelled',
     message:
-      'The store cancelled this ticket before the draw, so it wasn’t entered. If that’s a surprise, take it back to the store.',
+      'The store cancelled it before the draw, so it wasn’t entered. If that seems wrong, ask the store.',
   };
 }
 

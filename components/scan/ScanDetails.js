@@ -44,6 +44,11 @@ export default function ScanDetails({ scan, isPending, onRetry }) {
         onSelect={({ id }) => setSelectedDrawId(id)}
       />
       <DrawResultCard ticket={result} draw={draw}>
+        {result.game === 'order' && draw.lines.length > 0 && (
+          <Text variant="caption" color="muted" align="center">
+            A number matches only in the position it was drawn.
+          </Text>
+        )}
         <Text variant="caption" color="dim" align="center" selectable>
           {formatSerial(scan.serial)}
         </Text>

@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs + 2,
   },
   total: { fontSize: 18, lineHeight: 26 },
-  rows: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  rows: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg + spacing.xs },
   row: { paddingVertical: spacing.xs + 2 },
 });

@@ -10,7 +10,7 @@ import LineResultRow from './LineResultRow';
 function describeMissingResult(draw, isConcealed) {
   if (isConcealed) return { icon: 'eye-off-outline', text: 'Hidden until you watch or skip' };
   if (draw.status === 'closed') return { icon: 'timer-sand', text: 'Waiting for the result' };
-  const text = `Drawn at ${formatTime(draw.drawAt)} on ${formatDay(draw.drawAt)}`;
+  const text = `To be drawn at ${formatTime(draw.drawAt)} on ${formatDay(draw.drawAt)}`;
   return { icon: 'clock-outline', text };
 }
 

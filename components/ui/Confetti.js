@@ -9,7 +9,6 @@ import Animated, {
 
 import { gameColors } from '../../styles/theme';
 
-const PIECE_COUNT = 26;
 const FALL_DISTANCE = 260;
 const PIECE_COLORS = [
   gameColors.main,
@@ -19,12 +18,14 @@ const PIECE_COLORS = [
   gameColors.target,
 ];
 
-// Multiples of primes scatter the pieces deterministically over the left and right edges,
-// which keeps the centred amount readable.
-const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => ({
+// Each piece's distance from the left or right edge, in percent, from the top row to the bottom.
+// The lower pieces keep to the edges, clear of the amount and its caption.
+const EDGE_OFFSETS = [24, 7, 5, 27, 15, 16, 22, 3, 9, 10, 3, 7, 6, 2, 2, 5, 7, 3, 3, 8];
+
+const PIECES = EDGE_OFFSETS.map((offset, index) => ({
   position: {
-    [index % 2 === 0 ? 'left' : 'right']: `${2 + ((index * 7) % 17)}%`,
-    top: `${2 + ((index * 37) % 91)}%`,
+    [index % 2 === 0 ? 'left' : 'right']: `${offset}%`,
+    top: `${2 + (index * 90) / EDGE_OFFSETS.length}%`,
   },
   color: PIECE_COLORS[index % PIECE_COLORS.length],
   angle: (index * 53) % 180,

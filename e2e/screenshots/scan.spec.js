@@ -1,6 +1,6 @@
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
-import { readFileSync } from 'node:fs';
 import {
   createTerminalClient,
   expect,
@@ -16,6 +16,7 @@ import {
   stallRequests,
   stubResponse,
   test,
+  writeStorage,
 } from '../support';
 
 const MAIN_RESULT = { result: [22, 3, 40, 14, 31, 9], extraBall: 18, bonusBall: 7 };
@@ -37,7 +38,7 @@ const EXACT_FOUR_ORDER = {
 };
 const KENO_NUMBERS = Array.from({ length: 20 }, (_, index) => index * 4 + 1);
 const UNKNOWN_SERIAL = '48210937551826047773';
-const IN_VIEWFINDER = { scale: 1.1, offsetY: -0.24, rotationDegrees: -4 };
+const IN_VIEWFINDER = { scale: 1.1, offsetY: -0.22, rotationDegrees: -4 };
 
 const serials = {};
 
@@ -178,7 +179,8 @@ test('camera failure', async ({ page, captureScreen }) => {
 
 test('typed serial', async ({ page, captureScreen }) => {
   await setCameraPermission(page, 'denied');
-  await page.goto('/scan/enter');
+  await page.goto('/scan');
+  await page.getByRole('button', { name: 'Type it in' }).click();
   const field = page.getByRole('textbox', { name: 'Ticket number' });
   await expect(field).toBeVisible();
   await captureScreen('scan-enter');
@@ -288,4 +290,17 @@ test('result while loading and after a failure', async ({ page, captureScreen })
   await page.reload();
   await expect(getHeading(page, 'We couldn’t check this ticket yet')).toBeVisible();
   await captureScreen('scan-result-could-not-check');
+});
+
+test('reminder', async ({ page, captureScreen }) => {
+  await page.goto(`/scans/${serials.notDrawn}`);
+  await page.getByRole('switch', { name: 'Remind me after the draw' }).click();
+  await expect(page.getByRole('switch', { checked: true })).toBeVisible();
+  await captureScreen('scan-reminder-set');
+
+  await page.getByRole('switch').click();
+  await writeStorage(page, 'fantail.dev.push', { permission: 'blocked' });
+  await page.getByRole('switch', { checked: false }).click();
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await captureScreen('scan-reminder-refused');
 });

@@ -27,8 +27,13 @@ function installCanvasCamera() {
   window.canvasCamera = camera;
   navigator.mediaDevices.getUserMedia = async () => {
     camera.timer ??= setInterval(drawFrame, 150);
-    camera.streams.push(canvas.captureStream());
-    return camera.streams.at(-1);
+    const stream = canvas.captureStream();
+    // expo-camera mirrors the preview of a track that does not say that it faces backwards.
+    const [track] = stream.getVideoTracks();
+    const settings = { ...track.getSettings(), facingMode: 'environment' };
+    track.getSettings = () => settings;
+    camera.streams.push(stream);
+    return stream;
   };
 }
 

@@ -2,7 +2,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import SerialIllustration from '../../components/scan/SerialIllustration';
-import { Button, FormField, Screen } from '../../components/ui';
+import { Button, ConfirmDialog, FormField, Screen } from '../../components/ui';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { addSessionScan } from '../../state/scanHistory';
 import { fontFamilies } from '../../styles/typography';
 import { extractDigits, formatSerial, isValidSerial, SERIAL_LENGTH } from '../../utils/serials';
@@ -17,14 +18,16 @@ function validateSerial(text) {
 }
 
 export default function EnterSerialScreen({ navigation, route }) {
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { serial: formatSerial(route.params?.serial ?? '') },
   });
   const digitCount = extractDigits(useWatch({ control, name: 'serial' })).length;
+  const { dialogProps, allowExit } = useDiscardGuard(formState.isDirty);
 
   const submit = handleSubmit((values) => {
     const serial = extractDigits(values.serial);
     addSessionScan(serial);
+    allowExit();
     navigation.replace('ScanResult', { serial });
   });
 
@@ -48,6 +51,11 @@ export default function EnterSerialScreen({ navigation, route }) {
         inputStyle={styles.input}
       />
       <SerialIllustration />
+      <ConfirmDialog
+        {...dialogProps}
+        title="Discard this number?"
+        message="We haven’t checked this ticket."
+      />
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export default function ScanHistoryScreen({ navigation }) {
   const { refetch } = useScanRefresh();
   const removeScans = useRemoveScans();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { unclaimed, undecided, final } = groupScans(scans);
+  const { unclaimed, undecided, unrecognised, final } = groupScans(scans);
   const unclaimedAmount = formatCents(sumUnclaimedCents(unclaimed));
 
   const openScan = (serial) => navigation.navigate('ScanResult', { serial });
@@ -75,6 +75,7 @@ export default function ScanHistoryScreen({ navigation }) {
         <UnclaimedScanCard key={scan.serial} scan={scan} onPress={() => openScan(scan.serial)} />
       ))}
       <ScanSection title="Waiting for a result" scans={undecided} onOpenScan={openScan} />
+      <ScanSection title="Check these numbers" scans={unrecognised} onOpenScan={openScan} />
       <ScanSection title="Nothing to claim" scans={final} onOpenScan={openScan} />
       <ConfirmDialog
         visible={isConfirming}

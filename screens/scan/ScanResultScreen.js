@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import ScanDetails from '../../components/scan/ScanDetails';
 import ScanFallback from '../../components/scan/ScanFallback';
 import { Button, ButtonRow, Screen } from '../../components/ui';
@@ -6,6 +8,9 @@ import { navigateToTab } from '../../utils/navigation';
 import { getScanStatus } from '../../utils/scanStatus';
 import { getSelection } from '../../utils/tickets';
 
+// Below this width the two buttons fit one row only in their compact form.
+const NARROW_WINDOW_WIDTH = 370;
+
 export default function ScanResultScreen({ navigation, route }) {
   const { serial } = route.params;
   const { scan, isPending, check } = useScan(serial);
@@ -13,18 +18,22 @@ export default function ScanResultScreen({ navigation, route }) {
   const hasResult = !['checking', 'unchecked', 'not_recognised'].includes(status);
   const isProblem = !hasResult && status !== 'checking';
 
+  const isCompact = useWindowDimensions().width < NARROW_WINDOW_WIDTH && hasResult;
+
   const footer = (
     <ButtonRow>
       {hasResult && (
         <Button
           variant="secondary"
-          icon="heart-outline"
+          compact={isCompact}
+          icon={isCompact ? undefined : 'heart-outline'}
           label="Save as favourite"
           onPress={() => navigation.navigate('EditFavourite', getSelection(scan.result))}
         />
       )}
       <Button
         variant={isProblem ? 'secondary' : 'primary'}
+        compact={isCompact}
         label="Scan another"
         onPress={() => navigateToTab(navigation, 'Scan')}
       />

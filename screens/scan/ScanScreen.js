@@ -30,6 +30,7 @@ export default function ScanScreen({ navigation }) {
 
   const cameraStatus = hasCameraFailed ? 'failed' : permission;
   const hasCamera = cameraStatus === 'granted';
+  const hasPanel = hasCamera || scans.length > 0;
   const recoveryActions = {
     undetermined: requestPermission,
     denied: requestPermission,
@@ -62,12 +63,12 @@ export default function ScanScreen({ navigation }) {
             onMountError={() => setHasCameraFailed(true)}
           />
         )}
-        {hasCamera && <Viewfinder />}
         {hasCamera && <LinearGradient colors={HEADER_FADE} style={styles.fade} />}
+        {hasCamera && <Viewfinder />}
         {cameraStatus in recoveryActions && (
           <CameraUnavailable reason={cameraStatus} onAction={recoveryActions[cameraStatus]} />
         )}
-        <View style={styles.controls}>
+        <View style={[styles.controls, !hasPanel && styles.aboveTabBar]}>
           {hasCamera && (
             <Button
               compact
@@ -128,5 +129,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
+  // Clears the raised Scan button.
+  aboveTabBar: { paddingBottom: spacing.xxl },
   control: { gap: 6, paddingHorizontal: 10 },
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildScanResult, SERIAL } from '../fixtures/scans';
-import { renderScreen } from '../support/render';
+import { renderScreen, renderStack } from '../support/render';
 import { answerWith, SCAN_ROUTE } from './support';
 
 const findField = () => screen.findByLabelText('Ticket number');
@@ -44,4 +44,13 @@ it.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(api.getRequests(SCAN_ROUTE)).toEqual([]);
+});
+
+it('asks before a typed number is discarded', async () => {
+  const { user } = await renderStack([{ name: 'ScanHistory' }, { name: 'EnterSerial' }]);
+  await user.type(await findField(), '4821');
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Discard this number?')).toBeOnTheScreen();
 });

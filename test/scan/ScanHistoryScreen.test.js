@@ -93,6 +93,13 @@ it('still follows live events after a sign-out', async () => {
   expect(await screen.findByText('Winner')).toBeOnTheScreen();
 });
 
+it('does not list an unrecognised ticket as having nothing to claim', async () => {
+  await renderHistory([buildScan(buildScanResult('winner'))], { handler: answerWith() });
+
+  expect(await screen.findByText('Check these numbers')).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing to claim')).toBeNull();
+});
+
 it('warns of unclaimed winnings before clearing', async () => {
   const { user } = await renderHistory([buildScan(buildScanResult('winner'))]);
 

@@ -230,9 +230,8 @@ describe('the reminder', () => {
     const { push, navigation } = await turnOnReminder();
     await screen.findByRole('switch', { checked: true });
     act(() => navigation.navigate('ScanHistory'));
-    const [handleTap] = push.subscribeToTaps.mock.lastCall;
 
-    await act(async () => handleTap(push.scheduleLocal.mock.lastCall[0].data));
+    await act(async () => push.emitTap(push.scheduleLocal.mock.lastCall[0].data));
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'ScanResult',
