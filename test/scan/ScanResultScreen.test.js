@@ -24,7 +24,7 @@ const findButton = (name) => screen.findByRole('button', { name });
 describe('an outcome', () => {
   it.each([
     ['winner', 'This ticket won', /Take it to any store by 9 Jan 2099/],
-    ['not_winner', 'Not a winner', /didn’t win a prize in draw 2201/],
+    ['not_winner', 'Not a winner', /Draw 2201 is finished/],
     ['not_drawn', 'Draw not yet held', /Saturday 10 January at 8:00 pm/],
     ['settling', 'Prizes being calculated', /The numbers are drawn/],
     ['in_progress', 'Still in play', /next draw is on Saturday 10 January/],
