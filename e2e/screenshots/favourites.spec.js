@@ -68,6 +68,22 @@ test('favourites before they load', async ({ page, signInNewPlayer, captureScree
   await captureScreen('favourites-error');
 });
 
+test('favourite picker', async ({ page, signInNewPlayer, captureScreen }) => {
+  async function capturePicker(name, expectedText) {
+    await page.goto('/buy/main');
+    await getButton(page, 'Favourite').click();
+    await page.getByRole('dialog').getByText(expectedText).waitFor();
+    await captureScreen(name);
+  }
+
+  await capturePicker('favourite-picker-guest', 'Play your saved numbers');
+  const player = await signInNewPlayer();
+  await capturePicker('favourite-picker-empty', 'No Big Six favourites yet');
+  await createFavourite(player, { game: 'main', lines: [{ numbers: [4, 10, 15, 23, 29, 37] }] });
+  await createFavourite(player);
+  await capturePicker('favourite-picker', "Nan's Whānau");
+});
+
 test('favourite editor', async ({ page, signInNewPlayer, captureScreen }) => {
   const nameField = page.getByLabel('Name on the ticket');
   await page.goto('/favourites/edit?game=order');

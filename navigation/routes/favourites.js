@@ -2,8 +2,9 @@ export const favouritesRoutes = [
   {
     name: 'EditFavourite',
     path: 'favourites/edit/:favouriteId?',
-    parse: { lines: JSON.parse, withBonus: JSON.parse },
-    stringify: { lines: JSON.stringify },
+    // A link names a game or a saved favourite, and never carries numbers.
+    parse: { lines: () => undefined, withBonus: (value) => value === 'true' },
+    stringify: { lines: () => '' },
     getComponent: () => require('../../screens/favourites/EditFavouriteScreen').default,
   },
   {

@@ -9,10 +9,10 @@ commands = BackOfficeGroup("terminals", help="Issue and revoke store terminal ke
 
 
 @commands.command("create")
-@click.argument("store_code")
+@click.argument("store_code", metavar="STORE")
 @operator_option
 def create_terminal(store_code: str, operator: str) -> None:
-    """Add a terminal to the store whose code is STORE_CODE, and print its key once."""
+    """Add a terminal to STORE, given by its code in the store list, and print its key once."""
     key = keys.generate_key()
     store = keys.get_active_store(store_code)
     terminal = keys.create_terminal(store.id, key)
@@ -47,11 +47,11 @@ def revoke_terminal(terminal_id: int, operator: str) -> None:
 
 
 @commands.command("list")
-@click.option("--store", "store_code", help="Only the terminals of the store with this code.")
+@click.option("--store", "store_code", metavar="STORE", help="Only the terminals of this store.")
 def list_terminals(store_code: str | None) -> None:
     """List terminals."""
     print_table(
-        ("Terminal", "Store code", "Store", "Created", "Revoked"),
+        ("Terminal", "Store", "Name", "Created", "Revoked"),
         (
             (
                 terminal.id,
