@@ -3,6 +3,7 @@ import { useReducer, useState } from 'react';
 import { createLineEditorState, reduceLineEditor } from '../state/lineEditorReducer';
 import {
   convertDraftToLine,
+  findUnfinishedIndex,
   isDraftBlank,
   isDraftComplete,
   validateDrafts,
@@ -38,6 +39,11 @@ export function useLineEditor({ game, lines, withBonus }) {
     ? validateDrafts(state.drafts, rules, state.withBonus)
     : "This game hasn't loaded yet.";
 
+  function selectUnfinishedLine() {
+    const index = findUnfinishedIndex(state.drafts, rules, state.withBonus);
+    if (index !== -1) dispatch({ type: 'selectLine', index });
+  }
+
   return {
     ...state,
     game,
@@ -48,9 +54,13 @@ export function useLineEditor({ game, lines, withBonus }) {
     activeDraft: state.drafts[state.activeIndex],
     lines: completeDrafts.map((draft) => convertDraftToLine(draft, state.withBonus)),
     startedLineCount: state.drafts.filter((draft) => !isDraftBlank(draft)).length,
+    // A line that lacks only its Bonus Ball is priced, so that the add-on's cost shows at once.
+    pricedLineCount: state.drafts.filter((draft) => rules && isDraftComplete(draft, rules, false))
+      .length,
     validationMessage,
     isValid: validationMessage === null,
     isDirty: serializeState(state) !== initialSnapshot,
+    selectUnfinishedLine,
     setWithBonus: (nextWithBonus) => dispatch({ type: 'setWithBonus', withBonus: nextWithBonus }),
     appendLines: (addedLines) => dispatch({ type: 'appendLines', lines: addedLines }),
     replaceLines: (nextLines, nextWithBonus) =>

@@ -6,8 +6,8 @@ import { playHaptic } from '../utils/haptics';
 import {
   convertDraftToLine,
   createDraft,
-  isDraftBlank,
   isDraftComplete,
+  isDraftUnfinished,
 } from '../utils/lineDrafts';
 import { formatCount } from '../utils/text';
 import { useServices } from './useServices';
@@ -38,9 +38,7 @@ export function useQuickPick({ game, rules, drafts, activeDraft, withBonus, disp
 
   const isActiveLineFull =
     activeDraft.numbers.length >= pickCount && isDraftComplete(activeDraft, rules, withBonus);
-  const unfinishedDrafts = drafts.filter(
-    (draft) => !isDraftBlank(draft) && !isDraftComplete(draft, rules, withBonus),
-  );
+  const unfinishedDrafts = drafts.filter((draft) => isDraftUnfinished(draft, rules, withBonus));
 
   function replaceDrafts(sources, partialDrafts) {
     mutation.mutate(partialDrafts, {

@@ -34,12 +34,18 @@ export function isDraftComplete(draft, rules, withBonus) {
   return describeMissingPicks(draft, rules, withBonus) === null;
 }
 
+export function isDraftUnfinished(draft, rules, withBonus) {
+  return !isDraftBlank(draft) && !isDraftComplete(draft, rules, withBonus);
+}
+
+export function findUnfinishedIndex(drafts, rules, withBonus) {
+  return drafts.findIndex((draft) => isDraftUnfinished(draft, rules, withBonus));
+}
+
 /** Returns the message for the first problem in `drafts`, or null when they can be submitted. */
 export function validateDrafts(drafts, rules, withBonus) {
   if (drafts.every(isDraftBlank)) return 'Pick your numbers, or use Quick pick.';
-  const index = drafts.findIndex(
-    (draft) => !isDraftBlank(draft) && !isDraftComplete(draft, rules, withBonus),
-  );
+  const index = findUnfinishedIndex(drafts, rules, withBonus);
   if (index === -1) return null;
   return `Line ${getLineLetter(index)} needs ${describeMissingPicks(drafts[index], rules, withBonus)}.`;
 }

@@ -27,6 +27,7 @@ export default function Ball({
     plain: styles.plain,
     empty: [styles.empty, game === 'bonus' && { borderColor: gameColors.bonus }],
   };
+  const fontSize = size * (variant === 'empty' ? 0.3 : 0.44);
   const textColor = { filled: 'onBright', plain: 'muted', empty: 'dim' }[variant];
 
   return (
@@ -39,7 +40,7 @@ export default function Ball({
           weight="bold"
           color={textColor}
           allowFontScaling={false}
-          style={{ fontSize: size * 0.44, lineHeight: size * 0.62 }}
+          style={{ fontSize, lineHeight: fontSize * 1.4 }}
         >
           {number}
         </Text>

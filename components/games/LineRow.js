@@ -45,7 +45,7 @@ export default function LineRow({ game, line, index: lineIndex, match, size = 32
     balls.length > MAX_SINGLE_ROW_COUNT ? splitIntoChunks(balls, WRAPPED_ROW_COUNT) : [balls];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, rows.length > 1 && styles.wrapped]}>
       <View
         accessible
         role="img"
@@ -80,6 +80,7 @@ export default function LineRow({ game, line, index: lineIndex, match, size = 32
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   line: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  wrapped: { paddingVertical: spacing.xs },
   letter: { width: 18 },
   rows: { flex: 1, gap: spacing.xs },
   balls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

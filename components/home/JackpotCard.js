@@ -13,7 +13,7 @@ export default function JackpotCard({ mainRules, bonusRules, onPlay }) {
   const { width, fontScale } = useWindowDimensions();
   const bonusJackpot = formatTopPrize(bonusRules);
   const mainJackpot = formatTopPrize(mainRules);
-  const amount = bonusJackpot ?? 'To be announced';
+
   const hasBalls = Boolean(bonusJackpot) && width >= MIN_WIDTH_FOR_BALLS && fontScale <= 1.1;
 
   return (
@@ -28,8 +28,11 @@ export default function JackpotCard({ mainRules, bonusRules, onPlay }) {
       <Text role="heading" variant="overline" color="infoLight">
         Bonus Ball jackpot
       </Text>
-      <Text variant="amount" style={amount.length > MAX_FULL_SIZE_LENGTH && styles.longAmount}>
-        {amount}
+      <Text
+        variant={bonusJackpot ? 'amount' : 'title'}
+        style={bonusJackpot?.length > MAX_FULL_SIZE_LENGTH && styles.longAmount}
+      >
+        {bonusJackpot ?? 'To be announced'}
       </Text>
       {mainJackpot && (
         <Text variant="small" color="muted">
@@ -41,7 +44,7 @@ export default function JackpotCard({ mainRules, bonusRules, onPlay }) {
         </Text>
       )}
       <View style={styles.footer}>
-        <View>
+        <View style={styles.closing}>
           <CloseTime rules={mainRules} color="muted" />
           {mainRules.nextDraw && (
             <Countdown
@@ -73,5 +76,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.md,
   },
   countdown: { fontSize: 18, lineHeight: 25 },
-  play: { flexGrow: 1, maxWidth: 120 },
+  // The button fills the row only when it wraps below the closing time.
+  closing: { flexGrow: 100, flexShrink: 1 },
+  play: { flexGrow: 1, paddingHorizontal: 20 },
 });

@@ -4,8 +4,7 @@ import { ListRow, Stepper } from '../ui';
 export default function SpotsRow({ rules, quickPick }) {
   return (
     <ListRow
-      title="Spots"
-      subtitle="For Quick pick"
+      title="Quick pick spots"
       right={
         <Stepper
           label="spots"

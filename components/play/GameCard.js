@@ -30,17 +30,9 @@ export default function GameCard({ rules, bonusRules, onPress }) {
         <IconTile icon={icon} color={color} size={54} />
         <View style={styles.text}>
           <Text variant="overline" color={color}>
-            {name}
+            {name} {rules.code === 'keno' ? 'top prize' : 'jackpot'}
           </Text>
-          <Text variant={topPrize ? 'title' : 'subheading'}>
-            {topPrize ?? 'Jackpot to be announced'}
-            {topPrize && (
-              <Text variant="caption" color="dim">
-                {' '}
-                {rules.code === 'keno' ? 'top prize' : 'jackpot'}
-              </Text>
-            )}
-          </Text>
+          <Text variant={topPrize ? 'title' : 'subheading'}>{topPrize ?? 'To be announced'}</Text>
           <Text variant="caption" color="muted">
             {GAME_GUIDES[rules.code].summary}
           </Text>

@@ -21,6 +21,7 @@ export default function BottomSheet({ visible, title, onClose, ...panelProps }) 
 
 function SheetPanel({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -30,9 +31,7 @@ function SheetPanel({ title, footer, onClose, children }) {
 
   return (
     <View style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}>
-      <Animated.View
-        style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }, slideStyle]}
-      >
+      <Animated.View style={[styles.sheet, slideStyle]}>
         <View style={styles.header}>
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
@@ -44,11 +43,11 @@ function SheetPanel({ title, footer, onClose, children }) {
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           indicatorStyle="white"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
       </Animated.View>
     </View>
   );

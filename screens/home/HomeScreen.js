@@ -2,28 +2,15 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import VerificationBanner from '../../components/accounts/VerificationBanner';
 import GameRows from '../../components/home/GameRows';
+import HomeSkeleton from '../../components/home/HomeSkeleton';
 import JackpotCard from '../../components/home/JackpotCard';
 import LatestNumbersCard from '../../components/home/LatestNumbersCard';
 import ShortcutTiles from '../../components/home/ShortcutTiles';
 import AppHeader from '../../components/navigation/AppHeader';
-import {
-  QueryFallback,
-  Screen,
-  Skeleton,
-  SkeletonRows,
-  StaleDataNotice,
-} from '../../components/ui';
+import { QueryFallback, Screen, StaleDataNotice } from '../../components/ui';
 import { useGames } from '../../hooks/useGames';
-import { radii } from '../../styles/theme';
 
 const HERO_GAME_CODES = ['main', 'bonus'];
-
-const SKELETON = (
-  <>
-    <Skeleton height={182} radius={radii.hero} />
-    <SkeletonRows count={3} />
-  </>
-);
 
 export default function HomeScreen({ navigation }) {
   const queryClient = useQueryClient();
@@ -55,10 +42,10 @@ export default function HomeScreen({ navigation }) {
         <>
           <QueryFallback
             query={gamesQuery}
-            skeleton={SKELETON}
+            skeleton={<HomeSkeleton />}
             errorTitle="We couldn't load the games"
           />
-          <ShortcutTiles />
+          {gamesQuery.isError && <ShortcutTiles />}
         </>
       )}
     </Screen>

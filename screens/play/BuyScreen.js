@@ -26,7 +26,7 @@ import { playHaptic } from '../../utils/haptics';
 import { MAX_LINE_COUNT } from '../../utils/lineDrafts';
 import { formatCount } from '../../utils/text';
 import { calculateTicketCost } from '../../utils/ticketCost';
-import { formatDay } from '../../utils/time';
+import { formatDayAndTime } from '../../utils/time';
 
 const SKELETON = (
   <>
@@ -40,7 +40,7 @@ export default function BuyScreen({ navigation, route }) {
   // A deep link can name any game.
   const game = TICKET_GAME_CODES.includes(route.params?.game) ? route.params.game : 'main';
   const editor = useLineEditor({ ...route.params, game });
-  const { rules, bonusRules, lines, withBonus } = editor;
+  const { rules, bonusRules, lines, withBonus, pricedLineCount } = editor;
   const [drawCount, setDrawCount] = useState(1);
   const [openSheet, setOpenSheet] = useState(null);
   const [hasTriedReview, setHasTriedReview] = useState(false);
@@ -62,8 +62,12 @@ export default function BuyScreen({ navigation, route }) {
 
   function requireValidLines(onValid) {
     setHasTriedReview(!editor.isValid);
-    if (editor.isValid) onValid();
-    else playHaptic('warning');
+    if (editor.isValid) {
+      onValid();
+      return;
+    }
+    playHaptic('warning');
+    editor.selectUnfinishedLine();
   }
 
   function loadFavourite(favourite) {
@@ -101,9 +105,9 @@ export default function BuyScreen({ navigation, route }) {
       }
       footer={
         <CostBar
-          lineCount={lines.length}
+          lineCount={pricedLineCount}
           drawCount={drawCount}
-          costCents={calculateTicketCost({ ...editor, lineCount: lines.length, drawCount })}
+          costCents={calculateTicketCost({ ...editor, lineCount: pricedLineCount, drawCount })}
           error={hasTriedReview ? editor.validationMessage : null}
           onReview={() => requireValidLines(reviewTicket)}
         />
@@ -128,7 +132,7 @@ export default function BuyScreen({ navigation, route }) {
       <ListCard>
         <ListRow
           title="Draws"
-          subtitle={rules.nextDraw && `From ${formatDay(rules.nextDraw.drawAt)}`}
+          subtitle={rules.nextDraw && `From ${formatDayAndTime(rules.nextDraw.drawAt)}`}
           right={
             <Stepper
               label="draws"

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildFavourite } from '../fixtures/favourites';
 import { buildGamesPage } from '../fixtures/games';
+import { buildPage } from '../fixtures/page';
 import { renderStack } from '../support/render';
 
 const LINE = { numbers: [3, 9, 14, 22, 27, 35], bonus: 7 };
@@ -47,6 +49,59 @@ it('names the unfinished line instead of opening Confirm', async () => {
     'Line A needs 5 more numbers and a Bonus Ball.',
   );
   expect(navigation.getCurrentRoute().name).toBe('Buy');
+});
+
+it('selects the unfinished line when Review is refused', async () => {
+  const { press } = await renderBuy({ lines: [LINE, { numbers: [1, 2] }] });
+  await press('Review ticket');
+  expect(screen.getByRole('radio', { name: 'Line B, not finished' })).toBeChecked();
+});
+
+it('shows the cost of Bonus Ball before it is picked', async () => {
+  const { press } = await renderBuy({ lines: [{ numbers: LINE.numbers }] });
+  await press('Bonus Ball');
+  expect(screen.getByText('$1.50')).toBeOnTheScreen();
+});
+
+describe('loading a favourite', () => {
+  const favourite = buildFavourite({
+    printName: 'Birthdays',
+    lines: [LINE, LINE],
+    withBonus: true,
+  });
+
+  async function loadFavourite(lines) {
+    const { press, user } = await renderBuy(
+      { lines },
+      { 'GET /favourites': buildPage([favourite]) },
+    );
+    await press('Favourite');
+    await user.press(await screen.findByText('Birthdays'));
+  }
+
+  it('fills an empty ticket, with its add-on', async () => {
+    await loadFavourite([]);
+    expect(screen.getByText('$3.00')).toBeOnTheScreen();
+  });
+
+  it('keeps the lines that are already picked', async () => {
+    await loadFavourite([LINE]);
+    expect(screen.getByText('3 lines · 1 draw')).toBeOnTheScreen();
+  });
+
+  it('is refused when the ticket would pass 20 lines', async () => {
+    await loadFavourite(Array(19).fill(LINE));
+    expect(screen.getByText(/more than 20 lines/)).toBeOnTheScreen();
+  });
+});
+
+it('opens a new favourite with the picked lines', async () => {
+  const { navigation, user } = await renderBuy({ lines: [LINE], withBonus: true });
+  await user.press(screen.getByText('Save as favourite'));
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'EditFavourite',
+    params: { game: 'main', lines: [LINE], withBonus: true },
+  });
 });
 
 it('asks before Back discards picked numbers', async () => {
