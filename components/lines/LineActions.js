@@ -52,7 +52,7 @@ export default function LineActions({ editor, quickPick, action, onRemoved }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  button: { flexGrow: 1 },
   remove: { borderRadius: radii.control },
 });

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../styles/theme';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
+
+// With larger system text the value moves under the title, which it would otherwise squeeze.
+const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
 
 export default function ListRow({
   icon,
@@ -21,6 +24,8 @@ export default function ListRow({
   ...viewProps
 }) {
   const Container = onPress ? Touchable : View;
+const isValueStacked = useWindowDimensions().fontScale > MAX_INLINE_VALUE_FONT_SCALE;
+const valueText = Boolean(value) && (<Text variant="label" weight="bold" color={valueColor} style={!isValueStacked && styles.value}>{value}</Text>);
 
   return (
     <Container onPress={onPress} style={[styles.row, style]} {...viewProps}>
@@ -34,12 +39,8 @@ export default function ListRow({
             {subtitle}
           </Text>
         )}
-      </View>
-      {Boolean(value) && (
-        <Text variant="label" weight="bold" color={valueColor} align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+{isValueStacked && valueText}</View>
+{!isValueStacked && valueText}
       {right}
       {chevron && <Icon name="chevron-right" color="dim" style={styles.chevron} />}
     </Container>
@@ -55,6 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
   chevron: { marginHorizontal: -spacing.xs },
 });

@@ -12,13 +12,12 @@ import {
   waitForPersistedCache,
 } from '../support';
 import {
-  dropPurchaseResponses,
   getButton,
   pickDigits,
   pickNumbers,
   quickPickLines,
-  reviewOneLine,
 } from '../support/play';
+import { dropPurchaseResponses, reviewQuickPick } from '../support/purchase';
 
 async function stubGames(page, changeGame) {
   const body = await guestApi.get('/games');
@@ -158,7 +157,7 @@ test('Confirm for a guest, then short of funds', async ({ page, captureScreen })
 
 test('Confirm after the close', async ({ page, captureScreen, signInNewPlayer }) => {
   await signInNewPlayer();
-  await reviewOneLine(page);
+  await reviewQuickPick(page);
   await runDraw('main');
   await getButton(page, 'Buy for $0.70').click();
   await expect(getButton(page, 'Buy for the next draw')).toBeVisible();
@@ -171,7 +170,7 @@ test('Confirm after the close', async ({ page, captureScreen, signInNewPlayer })
 
 test('Confirm with a lost reply', async ({ page, captureScreen, signInNewPlayer }) => {
   await signInNewPlayer();
-  await reviewOneLine(page);
+  await reviewQuickPick(page);
   await dropPurchaseResponses(page);
   await getButton(page, 'Buy for $0.70').click();
   await expect(page.getByText('Ticket bought. Good luck!')).toBeVisible();

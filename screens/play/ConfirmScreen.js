@@ -22,7 +22,7 @@ import { playHaptic } from '../../utils/haptics';
 import { formatCents } from '../../utils/money';
 import { calculateTicketCost } from '../../utils/ticketCost';
 
-const TITLE = 'Confirm your ticket';
+const TITLE = 'Confirm ticket';
 
 /** `drawId` is the draw that the player chose. Only their confirmation moves it to a later one. */
 export default function ConfirmScreen({ navigation, route }) {
