@@ -9,13 +9,9 @@ import {
   waitForPersistedCache,
 } from './support';
 import { API_URL } from './support/environment';
-import {
-  getButton,
-  pickDigits,
-  pickNumbers,
-  quickPickLines,
-} from './support/play';
+import { getButton, pickDigits, pickNumbers, quickPickLines } from './support/play';
 import { dropPurchaseResponses, reviewQuickPick } from './support/purchase';
+import { payByCard } from './support/wallet';
 
 const BOUGHT_HEADING = { name: /You.re in the draw/ };
 
@@ -182,6 +178,25 @@ test("a guest's numbers survive sign-in and the location gate", async ({ page })
 
   const { items } = await player.api.get('/tickets');
   expect(items[0].lines).toEqual([{ numbers: [12, 4, 29, 7] }]);
+});
+
+test('the ticket survives a top-up of the shortfall and is bought only on confirmation', async ({
+  page,
+  signInNewPlayer,
+}) => {
+  const player = await signInNewPlayer({ balanceCents: 100 });
+  await page.goto('/buy/main');
+  await quickPickLines(page, 10);
+  await getButton(page, 'Review ticket').click();
+  await getButton(page, 'Buy for $7.00').click();
+
+  await getButton(page, 'Top up').click();
+  await payByCard(page, 'approved');
+  await expect(page.getByText('Balance afterwards')).toBeVisible();
+  expect(await getAccountState(player)).toEqual({ balanceCents: 700, ticketCount: 0 });
+  await confirmPurchase(page, '$7.00');
+
+  expect(await getAccountState(player)).toEqual({ balanceCents: 0, ticketCount: 1 });
 });
 
 test('a purchase that races the close moves to the next draw only on confirmation', async ({

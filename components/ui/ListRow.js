@@ -24,8 +24,12 @@ export default function ListRow({
   ...viewProps
 }) {
   const Container = onPress ? Touchable : View;
-const isValueStacked = useWindowDimensions().fontScale > MAX_INLINE_VALUE_FONT_SCALE;
-const valueText = Boolean(value) && (<Text variant="label" weight="bold" color={valueColor} style={!isValueStacked && styles.value}>{value}</Text>);
+  const isValueStacked = useWindowDimensions().fontScale > MAX_INLINE_VALUE_FONT_SCALE;
+  const valueText = Boolean(value) && (
+    <Text variant="label" weight="bold" color={valueColor} style={!isValueStacked && styles.value}>
+      {value}
+    </Text>
+  );
 
   return (
     <Container onPress={onPress} style={[styles.row, style]} {...viewProps}>
@@ -39,8 +43,9 @@ const valueText = Boolean(value) && (<Text variant="label" weight="bold" color={
             {subtitle}
           </Text>
         )}
-{isValueStacked && valueText}</View>
-{!isValueStacked && valueText}
+        {isValueStacked && valueText}
+      </View>
+      {!isValueStacked && valueText}
       {right}
       {chevron && <Icon name="chevron-right" color="dim" style={styles.chevron} />}
     </Container>

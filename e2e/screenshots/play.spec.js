@@ -11,12 +11,7 @@ import {
   test,
   waitForPersistedCache,
 } from '../support';
-import {
-  getButton,
-  pickDigits,
-  pickNumbers,
-  quickPickLines,
-} from '../support/play';
+import { getButton, pickDigits, pickNumbers, quickPickLines } from '../support/play';
 import { dropPurchaseResponses, reviewQuickPick } from '../support/purchase';
 
 async function stubGames(page, changeGame) {

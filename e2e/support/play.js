@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 
-
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -22,4 +21,3 @@ export async function quickPickLines(page, lineCount) {
   await getButton(page, `Add ${lineCount} lines`).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
-
