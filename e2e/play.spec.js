@@ -13,6 +13,8 @@ import { getButton, pickDigits, pickNumbers, quickPickLines } from './support/pl
 import { dropPurchaseResponses, reviewQuickPick } from './support/purchase';
 import { payByCard } from './support/wallet';
 
+// Timers send these, not Home: the connectivity probe and the first launch's delayed store prefetch.
+const BACKGROUND_PATHS = ['/health', '/stores'];
 const BOUGHT_HEADING = { name: /You.re in the draw/ };
 
 async function getAccountState(player) {
@@ -284,7 +286,7 @@ test.describe('Home', () => {
     const heldRoutes = [];
     let isHolding = true;
     await page.route(
-      (url) => url.origin === API_URL && url.pathname !== '/health',
+      (url) => url.origin === API_URL && !BACKGROUND_PATHS.includes(url.pathname),
       (route) => {
         paths.push(new URL(route.request().url()).pathname);
         return isHolding ? heldRoutes.push(route) : route.continue();
