@@ -6,6 +6,8 @@ from typing import Any, Literal
 from alembic import context
 from sqlalchemy import NullPool, TypeDecorator, create_engine
 
+# Importing the app registers every model on `Base.metadata`.
+import fantail.app  # noqa: F401
 from fantail.database import Base, build_engine_url
 
 
