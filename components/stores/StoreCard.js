@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/theme';
 import { formatDistance } from '../../utils/storeSearch';
-import { Card, Icon, IconTile, Text } from '../ui';
+import { Card, IconTile, Text } from '../ui';
 import OpenStatus from './OpenStatus';
 
 export default function StoreCard({ store, distanceKm, nowMs }) {
@@ -31,7 +31,6 @@ export default function StoreCard({ store, distanceKm, nowMs }) {
         </Text>
         <OpenStatus store={store} nowMs={nowMs} />
       </View>
-      <Icon name="chevron-right" color="dim" style={styles.chevron} />
     </Card>
   );
 }
@@ -41,5 +40,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   name: { flex: 1 },
-  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });

@@ -29,8 +29,14 @@ export default function StoreMapPanel({ stores, region, origin, nowMs, notice, o
   const { StoreMap } = useServices().map;
   const bottomInset = useBottomInset();
   const [selectedStore, setSelectedStore] = useState(null);
+  const [previousRegion, setPreviousRegion] = useState(region);
   const { hasFailed, markLoaded } = useMapLoadStatus();
   const listAction = { label: 'Show the list', onPress: onShowList };
+
+  if (region !== previousRegion) {
+    setPreviousRegion(region);
+    setSelectedStore(null);
+  }
 
   if (!StoreMap) {
     return (

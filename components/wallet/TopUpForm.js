@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTopUpFlow } from '../../hooks/useTopUpFlow';
+import { getErrorMessage } from '../../services/api/errorMessages';
 import { playHaptic } from '../../utils/haptics';
 import { formatCents, formatCentsCompact, parseCents } from '../../utils/money';
 import { buildCard, formatAmountInput, validateTopUpAmount } from '../../utils/paymentRules';
@@ -12,8 +13,10 @@ import {
   Card,
   ChipGroup,
   ConfirmDialog,
+  Dialog,
   Divider,
   KeyValueRow,
+  Notice,
   OfflineNotice,
   Screen,
   showToast,
@@ -65,12 +68,16 @@ export default function TopUpForm({ wallet, suggestedCents }) {
     <Screen
       title="Top up"
       footer={
-        <Button
-          variant="money"
-          label="Continue to payment"
-          disabled={!isOnline}
-          onPress={submitAmount}
-        />
+        <>
+          {flow.startError && <Notice tone="error" message={getErrorMessage(flow.startError)} />}
+          <Button
+            variant="money"
+            label="Continue to payment"
+            busy={flow.isStarting}
+            disabled={!isOnline}
+            onPress={submitAmount}
+          />
+        </>
       }
     >
       <OfflineNotice message="You can top up when you’re back online." />
@@ -78,6 +85,7 @@ export default function TopUpForm({ wallet, suggestedCents }) {
       <AmountField
         control={control}
         validate={validateAmount}
+        editable={!flow.isStarting}
         hint={`From ${formatCentsCompact(wallet.minTopUpCents)} to ${formatCentsCompact(wallet.maxTopUpCents)}`}
       />
       <ChipGroup
@@ -99,23 +107,24 @@ export default function TopUpForm({ wallet, suggestedCents }) {
       </Card>
       <WeeklySpendCard wallet={wallet} />
 
-      <ConfirmDialog
+      <Dialog
         visible={flow.step === 'confirmRepeat'}
         icon="clock-alert-outline"
         iconColor="warning"
         title="You already have a top-up pending"
         message={`We’re still waiting on ${formatCents(wallet.pendingTopUpCents)}. If you top up again, you could be charged for both.`}
-        confirmLabel="Top up again anyway"
-        cancelLabel="Wait for it"
-        destructive
-        onConfirm={flow.confirmRepeat}
-        onCancel={flow.cancelPayment}
+        actions={[
+          { label: 'Wait for it', onPress: flow.cancelPayment },
+          { label: 'Top up again anyway', onPress: flow.confirmRepeat },
+        ]}
+        onClose={flow.cancelPayment}
       />
       <PaymentSheet
         visible={flow.step === 'card'}
         form={cardForm}
         amountCents={amountCents}
-        problem={flow.problem}
+        problem={flow.cardProblem}
+        onEdit={flow.clearCardProblem}
         busy={flow.isPaying}
         onPay={(fields) => flow.submitPayment({ amountCents, card: buildCard(fields) })}
         onClose={flow.cancelPayment}

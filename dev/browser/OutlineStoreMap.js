@@ -9,6 +9,8 @@ import coastline from './coastline.json';
 
 const PIN_SIZE = sizes.touchTarget;
 const ZOOM_FACTOR = 3;
+// The outline has no streets, so a closer first view would show nothing to orient by.
+const MIN_INITIAL_SPAN_DEGREES = 0.35;
 
 /** Returns an equirectangular projection of `region` onto a view of `width` by `height`. */
 function createProjection(region, { width, height }) {
@@ -51,6 +53,11 @@ function scaleRegion(region, factor) {
   };
 }
 
+function widenRegion(region) {
+  const span = Math.max(region.latitudeDelta, region.longitudeDelta);
+  return scaleRegion(region, Math.max(1, MIN_INITIAL_SPAN_DEGREES / span));
+}
+
 function Pin({ x, y, members, onPress }) {
   const isCluster = members.length > 1;
   return (
@@ -76,7 +83,7 @@ function Pin({ x, y, members, onPress }) {
 export default function OutlineStoreMap({ stores, region, onSelectStore, onLoad }) {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [zoom, setZoom] = useState(null);
-  const visibleRegion = zoom?.baseRegion === region ? zoom.region : region;
+  const visibleRegion = zoom?.baseRegion === region ? zoom.region : widenRegion(region);
   const project = createProjection(visibleRegion, size);
   const zoomTo = (nextRegion) => setZoom({ baseRegion: region, region: nextRegion });
 

@@ -2,13 +2,14 @@ import {
   expect,
   failRequests,
   goOffline,
+  guestApi,
   setLocation,
   stallRequests,
   stubResponse,
   test,
 } from '../support';
+import { getButton } from '../support/play';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 
 test('stores near the player', async ({ page, captureScreen }) => {
@@ -39,10 +40,8 @@ test('stores without location', async ({ page, captureScreen }) => {
   await expect(getButton(page, 'Zoom out')).toBeVisible();
   await captureScreen('stores-map');
   await page.getByLabel('Town or suburb').fill('raglan');
-  await page
-    .getByRole('button', { name: /^(?!Zoom|Clear|List|Back|Go)\S+ \S+$/ })
-    .last()
-    .click();
+  const { items } = await guestApi.get('/stores');
+  await getButton(page, items.find(({ town }) => town === 'Raglan').name).click();
   await waitForText(page, /, Raglan/);
   await captureScreen('stores-map-selected');
   await getButton(page, 'List').click();

@@ -9,10 +9,10 @@ import {
   stubResponse,
   test,
 } from '../support';
+import { getButton } from '../support/play';
 import { storeSession } from '../support/device';
 import { fillCard, postTopUp, postWithdrawal } from '../support/wallet';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 
 test('wallet', async ({ page, captureScreen }) => {
