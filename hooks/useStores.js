@@ -1,10 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { HOUR_MS } from '../utils/time';
+import { HOUR_MS, SECOND_MS } from '../utils/time';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
 const STORES_KEY = ['stores'];
+// The list is about 400 kB, so it must not compete with the first screen's requests.
+const PREFETCH_DELAY_MS = 3 * SECOND_MS;
 
 function buildStoresQuery(api) {
   return {
@@ -26,8 +28,9 @@ export function useStoresPrefetch() {
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (isOnline && queryClient.getQueryData(STORES_KEY) === undefined) {
-      queryClient.prefetchQuery(buildStoresQuery(api));
-    }
+    if (!isOnline || queryClient.getQueryData(STORES_KEY) !== undefined) return undefined;
+    const prefetchStores = () => queryClient.prefetchQuery(buildStoresQuery(api));
+    const timer = setTimeout(prefetchStores, PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [api, queryClient, isOnline]);
 }
