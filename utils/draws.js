@@ -13,6 +13,11 @@ export function parseDrawId(drawId) {
   return { game, number: Number(number) };
 }
 
+/** Keno's 20 numbers are sorted, which makes one easy to find. Other games keep the drawn order. */
+export function getDisplayedNumbers(game, result) {
+  return game === 'keno' ? [...result].sort((first, second) => first - second) : result;
+}
+
 export function countWinners({ dividends }) {
   return dividends.reduce((total, dividend) => total + dividend.winners, 0);
 }

@@ -12,7 +12,7 @@ function describeRow(game, dividend, division) {
   if (!division) return { title: divisionName };
   const match = describeDivision(game, division);
   if (game === 'keno') return { title: `${match} matched` };
-  return { title: divisionName, subtitle: game === 'bonus' ? `${match} + Bonus Ball` : match };
+  return { title: divisionName, subtitle: game === 'bonus' ? `${match} + Bonus` : match };
 }
 
 function DividendRow({ game, dividend, division }) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useGame } from '../../hooks/useGames';
 import { spacing } from '../../styles/theme';
-import { calculateTotalPrizeCents, countWinners } from '../../utils/draws';
+import { calculateTotalPrizeCents, countWinners, getDisplayedNumbers } from '../../utils/draws';
 import { formatCents, formatInteger } from '../../utils/money';
 import { formatDay, formatLongDay, formatTime, getNzDateParts } from '../../utils/time';
 import { GameLabel, OfficialNumbers } from '../games';
@@ -40,7 +40,7 @@ export default function DrawDetails({ draw }) {
         </View>
         <OfficialNumbers
           game={draw.game}
-          numbers={draw.result}
+          numbers={getDisplayedNumbers(draw.game, draw.result)}
           extraBall={draw.extraBall}
           bonusBall={draw.bonusBall}
         />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/theme';
+import { getDisplayedNumbers } from '../../utils/draws';
 import { formatDrawDate, hasLineResults } from '../../utils/tickets';
 import { formatDay, formatTime } from '../../utils/time';
 import { GameLabel, LineList, OfficialNumbers } from '../games';
@@ -50,7 +51,7 @@ export default function DrawResultCard({ ticket, draw, isConcealed = false, chil
       {showsNumbers ? (
         <OfficialNumbers
           game={game}
-          numbers={draw.result}
+          numbers={getDisplayedNumbers(game, draw.result)}
           extraBall={draw.extraBall}
           bonusBall={withBonus ? draw.bonusBall : null}
         />

@@ -42,11 +42,14 @@ export default function LineResultRow({ game, line, index, draw }) {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },
   winner: {
-    marginHorizontal: -spacing.sm,
+    // The border is outside the padding, so the balls stay aligned with those of other lines.
+    marginHorizontal: -spacing.sm - 1,
     padding: spacing.sm,
     paddingBottom: spacing.xs + 2,
     borderRadius: radii.control,
-    backgroundColor: applyOpacity(colors.money, 0.09),
+    borderWidth: 1,
+    borderColor: applyOpacity(colors.money, 0.3),
+    backgroundColor: applyOpacity(colors.background, 0.45),
   },
   caption: {
     flexDirection: 'row',

@@ -60,7 +60,7 @@ function TicketListItem({ ticket, isConcealed, onPress }) {
       <View style={styles.row}>
         <View>
           <GameLabel game={game} withBonus={withBonus} />
-          <Text variant="heading">{date}</Text>
+          <Text variant="subheading">{date}</Text>
         </View>
         <Badge {...status} />
       </View>

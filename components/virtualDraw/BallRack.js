@@ -1,12 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../styles/theme';
 import { Ball } from '../games';
 
-const BALL_SIZE = 41;
+const MAX_BALL_SIZE = 41;
 
 /** A slot for each of `balls`, of which the first `shownCount` are filled. */
 export default function BallRack({ balls, shownCount }) {
+  const { width } = useWindowDimensions();
+  const slotWidth = (width - 2 * spacing.lg + spacing.xs) / balls.length;
+  const size = Math.min(MAX_BALL_SIZE, slotWidth - spacing.xs);
   const shownNumbers = balls.slice(0, shownCount).map((ball) => ball.number);
 
   return (
@@ -22,7 +25,7 @@ export default function BallRack({ balls, shownCount }) {
           game={ball.game}
           number={shownNumbers[index]}
           variant={index < shownCount ? 'filled' : 'empty'}
-          size={BALL_SIZE}
+          size={size}
         />
       ))}
     </View>

@@ -1,0 +1,23 @@
+import { buildLineResult, buildSettledDraw } from '../fixtures/tickets';
+
+export const TICKET_ROUTE = 'GET /tickets/{id}';
+
+export function buildLosingDraw(overrides) {
+  return buildSettledDraw({
+    lines: [buildLineResult()],
+    prizeCents: 0,
+    prizeStatus: null,
+    claimBy: null,
+    ...overrides,
+  });
+}
+
+export function buildUnsettledDraw() {
+  return buildSettledDraw({
+    status: 'drawn',
+    lines: [buildLineResult({ matchedIndexes: [0, 2, 5], division: 7, prizeCents: null })],
+    prizeCents: null,
+    prizeStatus: null,
+    claimBy: null,
+  });
+}
