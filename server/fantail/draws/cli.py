@@ -111,7 +111,7 @@ def publish_result(
         others = [name for name in reports.list_entry_operators(draw_id) if name != operator]
         raise click.ClickException(
             f"Not published: this entry differs from the entry of {', '.join(others)}. "
-            "Check both against the official record; whoever is wrong enters it again."
+            "Check the numbers and dividends of both; whoever is wrong enters the result again."
         )
     if outcome == EntryOutcome.AWAITING_SECOND_OPERATOR:
         click.echo("Not published yet: a second operator must enter the same result.")
