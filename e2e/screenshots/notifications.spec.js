@@ -19,11 +19,11 @@ test('Inbox', async ({ page, captureScreen }) => {
   const [{ email, password }] = require('../../dev/accounts.json').players;
   await storeSession(page, (await guestApi.post('/auth/login', { email, password })).token);
   await page.reload();
-  await expect(page.getByText(/^Bonus Ball jackpot/).first()).toBeVisible();
+  await expect(page.getByText(/^Bonus Ball jackpot:/).first()).toBeVisible();
   await captureScreen('inbox');
 
   await goOffline(page);
-  await expect(page.getByText(/^Last updated/)).toBeVisible();
+  await expect(page.getByText(/^Last updated/).last()).toBeVisible();
   await captureScreen('inbox-offline');
 });
 

@@ -77,7 +77,7 @@ test('Subscriptions', async ({ page, captureScreen, signInNewPlayer }) => {
   await expect(page.getByText('Not enough funds')).toBeVisible();
   await waitForPersistedCache(page, 'weeklyCostCents');
   await goOffline(page);
-  await expect(page.getByText(/^Last updated/)).toBeVisible();
+  await expect(page.getByText(/^Last updated/).last()).toBeVisible();
   await captureScreen('subscriptions-offline');
 });
 
