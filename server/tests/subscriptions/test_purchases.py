@@ -5,6 +5,7 @@ from sqlalchemy import delete
 from dev.players import add_funds
 from fantail.draws.models import SalesSuspension
 from fantail.draws.queries import get_draw
+from fantail.games.lines import Line
 from fantail.games.rules import GameCode
 from fantail.notifications.models import NotificationKind
 from fantail.subscriptions import service
@@ -271,3 +272,24 @@ def test_purchase_follows_when_suspended_sales_restart(player, scheduler, sessio
     scheduler.run_tick()
 
     assert (bought_while_suspended, list_bought_draw_numbers(subscription)) == ([], [2])
+
+
+def test_suspended_bonus_ball_holds_only_subscriptions_that_have_it(player, scheduler, session):
+    plain = create_subscription(player)
+    with_bonus = create_subscription(player, [Line((1, 2, 3, 4, 5, 6), 7)], with_bonus=True)
+    session.add(SalesSuspension(game=GameCode.BONUS))
+
+    scheduler.open_next_draw()
+
+    assert (plain.ticket_count, with_bonus.refusal) == (1, Refusal.SALES_SUSPENDED)
+
+
+def test_funds_for_one_ticket_go_to_the_older_subscription(scheduler, clock):
+    player = create_player(balance_cents=LINE_COST_CENTS)
+    older = create_subscription(player)
+    clock.advance(minutes=1)
+    newer = create_subscription(player, [THREE_MATCH_LINE])
+
+    scheduler.open_next_draw()
+
+    assert (older.ticket_count, newer.status) == (1, SubscriptionStatus.INSUFFICIENT_FUNDS)
