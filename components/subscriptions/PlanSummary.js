@@ -14,7 +14,7 @@ export default function PlanSummary({ game, firstDraw, costCents, weeklyCostCent
     <>
       <Card>
         <KeyValueRow label="First ticket" value={formatDrawDay(game, firstDraw)} />
-        <KeyValueRow label="We’ll buy it" value={formatDayAndTime(firstDraw.opensAt)} />
+        <KeyValueRow label="First payment" value={formatDayAndTime(firstDraw.opensAt)} />
         <KeyValueRow label="Each draw" value={formatCents(costCents)} />
         <Divider />
         <KeyValueRow emphasis label="Each week" value={formatCents(weeklyCostCents)} />

@@ -35,7 +35,7 @@ export default function SubscriptionSummary({ subscription }) {
       <Card>
         {nextDraw && <KeyValueRow label="Next ticket" value={formatDrawDay(game, nextDraw)} />}
         {Boolean(nextDraw?.opensAt) && (
-          <KeyValueRow label="We’ll buy it" value={formatDayAndTime(nextDraw.opensAt)} />
+          <KeyValueRow label="Next payment" value={formatDayAndTime(nextDraw.opensAt)} />
         )}
         <KeyValueRow label="Started" value={formatDate(createdAt)} />
         <Perforation />

@@ -53,7 +53,9 @@ it('shows a notice when the player refuses push', async () => {
 });
 
 it('opens the phone settings when push is blocked', async () => {
-  const { user, services } = await renderSettings({ push: createFakePush({ permission: 'blocked' }) });
+  const { user, services } = await renderSettings({
+    push: createFakePush({ permission: 'blocked' }),
+  });
 
   await user.press(await screen.findByRole('button', { name: 'Open phone settings' }));
 

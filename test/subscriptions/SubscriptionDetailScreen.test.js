@@ -49,7 +49,11 @@ it('names the draw that a resumed subscription starts with', async () => {
 
 it('opens the location gate instead of resuming without permission', async () => {
   const location = createFakeLocation({ getPermission: async () => 'blocked' });
-  const { user, navigation } = await renderDetail(buildPausedSubscription(), {}, { services: { location } });
+  const { user, navigation } = await renderDetail(
+    buildPausedSubscription(),
+    {},
+    { services: { location } },
+  );
 
   await user.press(await findButton('Resume'));
 
@@ -71,17 +75,27 @@ it('cancels only after confirmation', async () => {
 
 it('offers a top-up of the shortfall', async () => {
   const { user, navigation } = await renderDetail(
-    buildSubscription({ status: 'insufficientFunds', refusal: 'insufficient_funds', costCents: 900 }),
+    buildSubscription({
+      status: 'insufficientFunds',
+      refusal: 'insufficient_funds',
+      costCents: 900,
+    }),
     { 'GET /wallet': buildWallet({ availableCents: 150 }) },
   );
 
   await user.press(await findButton('Top up'));
 
-  expect(navigation.getCurrentRoute()).toMatchObject({ name: 'TopUp', params: { amountCents: 750 } });
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'TopUp',
+    params: { amountCents: 750 },
+  });
 });
 
 it.each([
-  [buildSubscription({ refusal: 'weekly_limit_exceeded' }), 'Your weekly limit stopped this ticket'],
+  [
+    buildSubscription({ refusal: 'weekly_limit_exceeded' }),
+    'Your weekly limit stopped this ticket',
+  ],
   [buildPausedSubscription({ refusal: 'self_excluded' }), 'Paused by your self-exclusion'],
 ])('says why a purchase was stopped (%#)', async (subscription, expectedText) => {
   await renderDetail(subscription);

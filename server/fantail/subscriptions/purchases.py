@@ -7,12 +7,13 @@ Each ticket commits together with its subscription's next draw number.
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import Any
 
-from sqlalchemy import Select, literal, select, tuple_, update
+from sqlalchemy import Select, func, insert, literal, select, tuple_, update
 
 from fantail.accounts.models import Player
 from fantail.database import get_session
-from fantail.draws.models import Draw
+from fantail.draws.models import Draw, SalesSuspension
 from fantail.draws.queries import find_draw_on_sale
 from fantail.draws.sales import lock_draws_for_sale
 from fantail.errors import ServiceError
@@ -28,12 +29,13 @@ from fantail.subscriptions.models import (
     SubscriptionTicket,
 )
 from fantail.subscriptions.service import cancel_player_subscriptions, pause_for_self_exclusion
-from fantail.tickets.orders import Order
-from fantail.tickets.purchases import issue_online_ticket
+from fantail.tickets.models import Ticket
+from fantail.tickets.orders import Order, build_ticket_columns
+from fantail.tickets.purchases import debit_ticket_cost
 from fantail.wallet.models import Wallet
 
-# Each purchase is a savepoint, and PostgreSQL slows down above 64 of them in a transaction.
-BATCH_SIZE = 50
+# A batch holds its wallet locks until it commits, so it is kept to a fraction of a second.
+BATCH_SIZE = 100
 RETRY_INTERVAL = timedelta(hours=1)
 LAST_RETRY_MARGIN = timedelta(minutes=5)
 
@@ -86,9 +88,9 @@ def _process_batch(game: GameCode, player_id: int | None) -> int:
     subscriptions = _lock_batch(draw, player_id)
     for subscription in subscriptions:
         _skip_closed_draws(subscription, draw)
-        if subscription.next_draw_number == draw.number:
-            _attempt_purchase(subscription, draw)
         queue_refresh(["subscriptions", "tickets", "wallet"], subscription.player_id)
+    if subscriptions:
+        _buy_tickets(subscriptions, draw)
     return len(subscriptions)
 
 
@@ -108,7 +110,7 @@ def _lock_batch(draw: Draw, player_id: int | None) -> Sequence[Subscription]:
         statement.join(Wallet, Wallet.player_id == Subscription.player_id)
         .join(Player, Player.id == Subscription.player_id)
         .limit(BATCH_SIZE)
-        .with_for_update(key_share=True, skip_locked=True)
+        .with_for_update(of=[Wallet, Player, Subscription], key_share=True, skip_locked=True)
         .execution_options(populate_existing=True)
     ).all()
 
@@ -127,25 +129,51 @@ def _skip_closed_draws(subscription: Subscription, draw: Draw) -> None:
         subscription.set_state(SubscriptionStatus.ACTIVE, number)
 
 
-def _attempt_purchase(subscription: Subscription, draw: Draw) -> None:
+def _buy_tickets(subscriptions: Sequence[Subscription], draw: Draw) -> None:
+    """Debit each wallet, then write the batch's tickets and subscriptions in bulk."""
     session = get_session()
-    order = Order(subscription.game, subscription.lines, subscription.with_bonus, draw.id, 1)
-    try:
-        with session.begin_nested():
-            ticket = issue_online_ticket(subscription.player_id, order, None).ticket
-    except ServiceError as error:
-        if error.code != "draw_closed":
-            _record_refusal(subscription, draw, Refusal(error.code))
-        return
+    is_bonus_suspended = session.get(SalesSuspension, GameCode.BONUS) is not None
+    ticket_ids = _reserve_ticket_ids(len(subscriptions))
+    ticket_rows, link_rows = [], []
+    with session.no_autoflush:
+        for subscription, ticket_id in zip(subscriptions, ticket_ids, strict=True):
+            if subscription.next_draw_number != draw.number:
+                continue
+            if subscription.with_bonus and is_bonus_suspended:
+                _record_refusal(subscription, draw, Refusal.SALES_SUSPENDED)
+            elif ticket_row := _pay_for_ticket(subscription, draw, ticket_id):
+                ticket_rows.append(ticket_row)
+                link_rows.append({"subscription_id": subscription.id, "ticket_id": ticket_id})
 
-    session.add(
-        SubscriptionTicket(
-            subscription_id=subscription.id, draw_number=draw.number, ticket_id=ticket.id
-        )
-    )
+    if ticket_rows:
+        connection = session.connection()
+        connection.execute(insert(Ticket), ticket_rows)
+        connection.execute(insert(SubscriptionTicket).values(draw_number=draw.number), link_rows)
+
+
+def _reserve_ticket_ids(id_count: int) -> Sequence[int]:
+    """A debit refers to its ticket's id. Taking the id first leaves a refusal nothing to undo."""
+    next_id = func.nextval(func.pg_get_serial_sequence(Ticket.__tablename__, "id"))
+    statement = select(next_id).select_from(func.generate_series(1, id_count))
+    return get_session().scalars(statement).all()
+
+
+def _pay_for_ticket(
+    subscription: Subscription, draw: Draw, ticket_id: int
+) -> dict[str, Any] | None:
+    """Return the columns of the ticket to insert, or None if the debit is refused."""
+    player_id = subscription.player_id
+    order = Order(subscription.game, subscription.lines, subscription.with_bonus, draw.id, 1)
+    columns = build_ticket_columns(order, [draw])
+    try:
+        debit_ticket_cost(player_id, order, ticket_id, columns["cost_cents"], None)
+    except ServiceError as error:
+        _record_refusal(subscription, draw, Refusal(error.code))
+        return None
     subscription.ticket_count += 1
     interval = get_draw_interval(subscription.game, subscription.frequency)
     subscription.set_state(SubscriptionStatus.ACTIVE, draw.number + interval)
+    return columns | {"id": ticket_id, "player_id": player_id}
 
 
 def _record_refusal(subscription: Subscription, draw: Draw, refusal: Refusal) -> None:

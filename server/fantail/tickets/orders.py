@@ -32,9 +32,8 @@ class Order:
         validate_lines(self.game, self.lines, self.with_bonus)
 
 
-def insert_ticket(order: Order, draws: Sequence[Draw], **channel_columns: Any) -> Ticket:
-    """Insert a ticket for `draws`, which `lock_draws_for_sale` returned. It is in no session."""
-    columns = {
+def build_ticket_columns(order: Order, draws: Sequence[Draw]) -> dict[str, Any]:
+    return {
         "serial": generate_serial(),
         "game": order.game,
         "lines": order.lines,
@@ -45,7 +44,11 @@ def insert_ticket(order: Order, draws: Sequence[Draw], **channel_columns: Any) -
             order.game, len(order.lines), order.with_bonus, len(draws)
         ),
         "created_at": get_current_time(),
-        **channel_columns,
     }
+
+
+def insert_ticket(order: Order, draws: Sequence[Draw], **channel_columns: Any) -> Ticket:
+    """Insert a ticket for `draws`, which `lock_draws_for_sale` returned. It is in no session."""
+    columns = build_ticket_columns(order, draws) | channel_columns
     ticket_id = get_session().connection().execute(_INSERT_TICKET, columns).scalar_one()
     return Ticket(id=ticket_id, **columns)

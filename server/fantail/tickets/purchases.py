@@ -24,11 +24,17 @@ def issue_online_ticket(player_id: int, order: Order, idempotency_key: str | Non
     """Insert the ticket and debit its cost. After a refusal the caller must roll back."""
     draws = lock_draws_for_sale(order.game, order.with_bonus, order.draw_id, order.draw_count)
     ticket = insert_ticket(order, draws, player_id=player_id)
+    debit_ticket_cost(player_id, order, ticket.id, ticket.cost_cents, idempotency_key)
+    return evaluate_ticket(ticket, {draw.id: draw for draw in draws}, {})
+
+
+def debit_ticket_cost(
+    player_id: int, order: Order, ticket_id: int, cost_cents: int, idempotency_key: str | None
+) -> None:
     debit_wallet(
         player_id,
-        ticket.cost_cents,
-        ref=str(ticket.id),
+        cost_cents,
+        ref=str(ticket_id),
         details={"source": "ticket", "game": order.game, "line_count": len(order.lines)},
         idempotency_key=idempotency_key,
     )
-    return evaluate_ticket(ticket, {draw.id: draw for draw in draws}, {})
