@@ -1,11 +1,13 @@
 import OutlineStoreMap from './OutlineStoreMap';
 
-// Setting this localStorage key to "missing" previews a build that has no Google Maps key.
-const API_KEY_STATE_KEY = 'fantail.dev.mapKey';
+// This localStorage key previews a failure: its value is a key of FAILED_MAPS.
+const STATE_KEY = 'fantail.dev.map';
+const FAILED_MAPS = { noKey: null, noTiles: () => null };
 
 export function createBrowserMap() {
+  const state = window.localStorage.getItem(STATE_KEY);
   return {
-    StoreMap: window.localStorage.getItem(API_KEY_STATE_KEY) === 'missing' ? null : OutlineStoreMap,
+    StoreMap: state in FAILED_MAPS ? FAILED_MAPS[state] : OutlineStoreMap,
     openDirections: async ({ lat, lng }) => window.open(`geo:${lat},${lng}`),
   };
 }

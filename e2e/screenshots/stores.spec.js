@@ -55,13 +55,21 @@ test('stores without location', async ({ page, captureScreen }) => {
 
 test('stores with location blocked and no map key', async ({ page, captureScreen }) => {
   await setLocation(page, { permission: 'blocked' });
-  await page.evaluate(() => localStorage.setItem('fantail.dev.mapKey', 'missing'));
+  await page.evaluate(() => localStorage.setItem('fantail.dev.map', 'noKey'));
   await page.goto('/stores');
   await waitForText(page, 'Location is off for Fantail');
   await captureScreen('stores-location-blocked');
   await getButton(page, 'Map').click();
   await waitForText(page, 'The map isn’t available');
   await captureScreen('stores-map-unavailable');
+});
+
+test('stores with a map that does not load', async ({ page, captureScreen }) => {
+  await page.addInitScript(() => localStorage.setItem('fantail.dev.map', 'noTiles'));
+  await page.goto('/stores');
+  await getButton(page, 'Map').click();
+  await waitForText(page, 'The map isn’t loading');
+  await captureScreen('stores-map-failed');
 });
 
 test('stores without content', async ({ page, captureScreen }) => {

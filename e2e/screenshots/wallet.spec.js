@@ -160,4 +160,11 @@ test('bank accounts', async ({ page, signInNewPlayer, captureScreen }) => {
   await getButton(page, 'Add account').click();
   await waitForText(page, 'We’re verifying this account');
   await captureScreen('withdraw-account-pending');
+
+  const [account] = (await player.api.get('/wallet/bank-accounts')).items;
+  const items = [{ ...account, status: 'rejected' }];
+  await stubResponse(page, '/wallet/bank-accounts', { items, nextCursor: null });
+  await page.reload();
+  await waitForText(page, 'We couldn’t verify this account');
+  await captureScreen('withdraw-account-rejected');
 });

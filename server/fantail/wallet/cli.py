@@ -128,7 +128,7 @@ def verify_account(account_id: int, operator: str) -> None:
 @click.argument("account_id", type=ROW_ID)
 @operator_option
 def reject_account(account_id: int, operator: str) -> None:
-    """Refuse new withdrawals to a bank account."""
+    """Refuse withdrawals to a bank account, including pending ones not yet sent."""
     bank_accounts.review_bank_account(account_id, BankAccountStatus.REJECTED, operator)
     get_session().commit()
     click.echo(f"Bank account {account_id}: rejected")

@@ -66,11 +66,16 @@ def process_withdrawal(transaction_id: int, operator: str) -> TransactionStatus:
     """Send the payout and apply its outcome. Safe to repeat while it stays pending. Commits."""
     session = get_session()
     gateway = get_payment_gateway()
-    _, withdrawal = _lock_withdrawal(transaction_id)
+    wallet, withdrawal = _lock_withdrawal(transaction_id)
     transaction, account = withdrawal.transaction, withdrawal.bank_account
     _validate_pending(transaction)
-    withdrawal.submitted_at = withdrawal.submitted_at or get_current_time()
     append_audit_entry(operator, "withdrawals.process", transaction_id=transaction_id)
+    if withdrawal.submitted_at is None and account.status != BankAccountStatus.VERIFIED:
+        # The operator has rejected the account since the request.
+        _finish_withdrawal(wallet, withdrawal, is_paid=False)
+        session.commit()
+        return transaction.status
+    withdrawal.submitted_at = withdrawal.submitted_at or get_current_time()
     session.commit()
 
     payee = Payee(account.account_name, account.account_number)

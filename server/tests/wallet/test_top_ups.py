@@ -6,11 +6,21 @@ from sqlalchemy import select, text
 from fantail.database import Base
 from fantail.notifications.models import Notification
 from fantail.scheduler import run_tick
+from fantail.subscriptions.models import Subscription, SubscriptionStatus
+from fantail.tickets.models import Ticket
 from fantail.wallet.gateway import PaymentStatus
 from fantail.wallet.models import Transaction, Wallet
 from fantail.wallet.top_ups import RECONCILE_INTERVAL, reconcile_top_ups
 from tests.concurrency import run_concurrently
-from tests.factories import build_location, count_rows, get_balance_cents, update_player
+from tests.factories import (
+    build_location,
+    count_rows,
+    create_player,
+    get_balance_cents,
+    update_player,
+)
+from tests.fakes.scheduler import FakeScheduler
+from tests.subscriptions.factories import create_subscription
 from tests.wallet.factories import (
     CARD_NUMBER,
     build_card,
@@ -24,6 +34,15 @@ from tests.wallet.factories import (
 def pending_top_up(client, player, gateway):
     gateway.charge_status = PaymentStatus.PENDING
     return post_top_up(client, player, 20_00).json
+
+
+@pytest.fixture
+def short_subscriber(clock):
+    player = create_player(balance_cents=0)
+    create_subscription(player)
+    FakeScheduler(clock).open_next_draw()
+    assert count_rows(Subscription, status=SubscriptionStatus.INSUFFICIENT_FUNDS) == 1
+    return player
 
 
 def test_approved_top_up_is_credited(client, player):
@@ -218,3 +237,9 @@ def test_approval_that_arrives_after_reconciliation_is_credited_once(
     response = post_top_up(client, player)
 
     assert (response.json["status"], get_balance_cents(player)) == ("done", 120_00)
+
+
+def test_top_up_buys_a_short_subscriptions_ticket_at_once(client, short_subscriber):
+    post_top_up(client, short_subscriber)
+
+    assert count_rows(Ticket, player_id=short_subscriber.id) == 1

@@ -185,3 +185,13 @@ def test_rejected_withdrawal_cannot_be_paid(cli, gateway, withdrawal):
     result = run_withdrawals_command(cli, "process", withdrawal["id"])
 
     assert (result.exit_code, gateway.payouts) == (1, {})
+
+
+def test_account_rejected_after_the_request_is_not_paid(
+    client, cli, player, gateway, bank_account_id, withdrawal
+):
+    run_withdrawals_command(cli, "reject-account", bank_account_id)
+
+    run_withdrawals_command(cli, "process", "--all")
+
+    assert (gateway.payouts, get_amounts(client, player)) == ({}, (100_00, 0))
