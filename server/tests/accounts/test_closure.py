@@ -3,6 +3,7 @@ import pytest
 from dev.draws import run_draw
 from fantail.games.lines import Line
 from fantail.games.rules import GameCode
+from fantail.subscriptions.models import Subscription, SubscriptionStatus
 from fantail.wallet.models import Transaction, TransactionStatus, TransactionType
 from tests.accounts.helpers import (
     close_account,
@@ -12,7 +13,8 @@ from tests.accounts.helpers import (
     sign_in,
     submit_document,
 )
-from tests.factories import MAIN_RESULT, create_online_ticket, create_player
+from tests.factories import MAIN_RESULT, count_rows, create_online_ticket, create_player
+from tests.subscriptions.factories import create_subscription
 
 LINE_PRICE_CENTS = 70
 NO_BLOCKERS = {
@@ -109,6 +111,14 @@ def test_blockers_are_those_of_the_player_alone(client, player):
     response = client.get("/me/closure", headers=player.headers)
 
     assert response.json == NO_BLOCKERS | {"canClose": True}
+
+
+def test_closing_cancels_subscriptions(client, player):
+    create_subscription(player)
+
+    close_account(client, player)
+
+    assert count_rows(Subscription, status=SubscriptionStatus.CANCELLED) == 1
 
 
 def test_closing_deletes_a_document_in_review(client, document_directory):

@@ -110,6 +110,16 @@ def test_changing_the_email_voids_the_code(client, player, code):
     assert get_refusal(confirm_code(client, "new@example.com", code)) == INVALID_CODE
 
 
+def test_reset_logs_neither_the_code_nor_the_password(client, player, outbox, caplog):
+    caplog.set_level("DEBUG")
+    request_code(client, player.email)
+    code = re.search(r"\d{6}", outbox[0].body).group()
+
+    confirm_code(client, player.email, code)
+
+    assert not re.search(rf"(?<![\d.]){code}(?!\d)|{NEW_PASSWORD}", caplog.text)
+
+
 def test_requests_are_limited_by_email_whether_or_not_it_has_an_account(client, player):
     for email in (player.email, "nobody@example.com"):
         statuses = [request_code(client, email).status_code for _ in range(4)]

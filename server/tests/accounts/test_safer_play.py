@@ -4,6 +4,7 @@ import pytest
 
 from dev.draws import run_draw
 from fantail.games.rules import GameCode
+from fantail.subscriptions.models import Subscription, SubscriptionStatus
 from tests.accounts.helpers import (
     buy_ticket,
     close_account,
@@ -15,10 +16,12 @@ from tests.accounts.helpers import (
 from tests.factories import (
     MAIN_RESULT,
     THREE_MATCH_LINE,
+    count_rows,
     create_online_ticket,
     create_player,
     get_balance_cents,
 )
+from tests.subscriptions.factories import create_subscription
 
 
 def set_limit(client, player, amount_cents):
@@ -130,6 +133,14 @@ def test_exclusion_blocks_the_next_purchase(client, player):
     exclude_player(client, player)
 
     assert get_refusal(buy_ticket(client, player)) == (403, "self_excluded")
+
+
+def test_exclusion_pauses_subscriptions_at_once(client, player):
+    create_subscription(player)
+
+    exclude_player(client, player)
+
+    assert count_rows(Subscription, status=SubscriptionStatus.PAUSED) == 1
 
 
 def test_excluded_player_still_receives_prizes(client, player):

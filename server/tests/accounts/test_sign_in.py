@@ -9,6 +9,7 @@ from redis import ConnectionError as RedisConnectionError
 from fantail.accounts.hashing import hash_password
 from fantail.accounts.models import PlayerSession
 from fantail.api.rate_limits import limiter
+from fantail.notifications.models import PushDevice
 from tests.accounts.helpers import get_profile, get_refusal, register, sign_in
 from tests.concurrency import run_concurrently
 from tests.factories import PASSWORD, count_rows, update_player
@@ -122,6 +123,15 @@ def test_sign_out_revokes_only_its_own_token(client, player):
 
     assert get_profile(client, player.token).status_code == 401
     assert get_profile(client, other_token).status_code == 200
+
+
+def test_sign_out_removes_the_push_token(client, player):
+    client.put("/push-device", json={"token": "ab" * 32, "platform": "ios"}, headers=player.headers)
+    assert count_rows(PushDevice) == 1
+
+    client.post("/auth/logout", headers=player.headers)
+
+    assert count_rows(PushDevice) == 0
 
 
 def test_token_expires_after_the_session_lifetime(client, player, clock, settings):
