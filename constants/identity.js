@@ -5,7 +5,7 @@ export const IDENTITY_STATUSES = {
     tone: 'warning',
     icon: 'card-account-details-outline',
     title: 'Verification pending',
-    message: 'Send a photo of your ID to top up and play.',
+    message: 'Send a photo of your ID to play.',
   },
   inReview: {
     label: 'ID in review',

@@ -35,15 +35,26 @@ function Backdrop() {
   );
 }
 
-/** The frame of the authentication screens. `alternative` is `{ prompt, label, onPress }`. */
-export default function AuthLayout({ title, message, alternative, children, ...screenProps }) {
+/**
+ * The frame of the authentication screens. `alternative` is `{ prompt, label, onPress }`, and
+ * `compact` shrinks the heading for a long form.
+ */
+export default function AuthLayout({
+  title,
+  message,
+  alternative,
+  compact = false,
+  children,
+  ...screenProps
+}) {
   const { height } = useWindowDimensions();
+  const hasLargeHeading = !compact && height >= SHORT_WINDOW_HEIGHT;
 
   return (
     <Screen background={<Backdrop />} contentStyle={styles.content} {...screenProps}>
       <View style={styles.heading}>
-        {height >= SHORT_WINDOW_HEIGHT && <Logo size={64} />}
-        <Text role="heading" variant="title" style={styles.title}>
+        {hasLargeHeading && <Logo size={64} />}
+        <Text role="heading" variant="title" style={hasLargeHeading && styles.largeTitle}>
           {title}
         </Text>
         <Text color="muted">{message}</Text>
@@ -64,7 +75,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: 20 },
   heading: { gap: spacing.xs, marginBottom: spacing.xs },
-  title: { marginTop: spacing.xs, fontSize: 30, lineHeight: 40 },
+  largeTitle: { marginTop: spacing.xs, fontSize: 30, lineHeight: 40 },
   alternative: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,7 +14,7 @@ export default function ExclusionCard({ selfExcludedUntil }) {
         You’re taking a break
       </Text>
       <Text role="heading" variant="title">
-        Self-excluded until {formatDate(selfExcludedUntil)}
+        {`Self-excluded until\n${formatDate(selfExcludedUntil)}`}
       </Text>
       <Text variant="small" color="muted">
         Play, top-ups, subscriptions and reminders are off. You can still check results, scan

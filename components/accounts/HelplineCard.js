@@ -17,7 +17,7 @@ export default function HelplineCard() {
             Gambling Helpline
           </Text>
           <Text variant="small" color="muted">
-            Free and confidential, for you or your whānau.
+            Free, confidential support for you or your whānau.
           </Text>
         </View>
       </View>

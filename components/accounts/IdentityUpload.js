@@ -22,7 +22,10 @@ import IconList from './IconList';
 import IdentityFrame from './IdentityFrame';
 
 const REQUIREMENTS = [
-  { icon: 'card-account-details-outline', text: 'A driver licence, passport or Kiwi Access Card' },
+  {
+    icon: 'card-account-details-outline',
+    text: 'A current driver licence, passport or Kiwi Access Card',
+  },
   { icon: 'crop-free', text: 'All four corners in view, with no glare' },
   { icon: 'shield-lock-outline', text: 'Kept private, and deleted after review' },
 ];
@@ -73,11 +76,11 @@ export default function IdentityUpload({ title, player, onSent }) {
         <ButtonRow>
           <Button
             variant="secondary"
-            label="Choose"
-            aria-label="Choose a photo"
+            label="Choose photo"
+
             onPress={choosePhoto}
           />
-          <Button icon="camera" label="Take a photo" onPress={takePhoto} />
+          <Button label="Take photo" onPress={takePhoto} />
         </ButtonRow>
       )}
     </>

@@ -12,6 +12,7 @@ export default function ChipGroup({
   scroll = false,
   disabled,
   style,
+  chipStyle,
 }) {
   const group = (
     <View
@@ -27,7 +28,7 @@ export default function ChipGroup({
           selected={option.value === value}
           disabled={disabled}
           onPress={() => onChange(option.value)}
-          style={styles.chip}
+          style={[styles.chip, chipStyle]}
         />
       ))}
     </View>

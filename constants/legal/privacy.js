@@ -35,7 +35,7 @@ export const PRIVACY_POLICY = {
     {
       heading: 'Camera and notifications',
       paragraphs: [
-        'When you scan a ticket, only its serial number leaves your phone. A scan never reveals who bought the ticket.',
+        'When you scan a ticket, its serial number is sent to us, and no picture leaves your phone. A scan never reveals who bought the ticket.',
         'If you allow notifications, we keep an address for your phone until you sign out.',
       ],
     },

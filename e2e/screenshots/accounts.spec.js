@@ -110,7 +110,7 @@ test('identity check', async ({ page, signInNewPlayer, captureScreen }) => {
   await runFlaskCommand('players', 'reject', playerId, '--reason', 'unreadable');
   await waitForText(page, 'blurred, dark or cut off');
   await page.context().grantPermissions([]);
-  await getButton(page, 'Take a photo').click();
+  await getButton(page, 'Take photo').click();
   await waitForText(page, 'Camera access is off');
   await captureScreen('identity-rejected-camera-off');
 

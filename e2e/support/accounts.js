@@ -47,7 +47,7 @@ export async function chooseIdentityPhoto(page) {
   const buffer = await sharp(Buffer.from(LICENCE_SVG)).jpeg().toBuffer();
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    getButton(page, 'Choose a photo').click(),
+    getButton(page, 'Choose photo').click(),
   ]);
   await fileChooser.setFiles({ name: 'licence.jpg', mimeType: 'image/jpeg', buffer });
 }

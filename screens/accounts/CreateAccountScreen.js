@@ -16,17 +16,16 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 
 const EMPTY_VALUES = {
   name: '',
-  email: '',
   mobile: '',
   password: '',
   dob: '',
   acceptedTerms: false,
 };
 
-export default function CreateAccountScreen({ navigation }) {
+export default function CreateAccountScreen({ navigation, route }) {
   const closeAuthentication = useCloseAuthentication();
   const form = useAccountForm({
-    defaultValues: EMPTY_VALUES,
+    defaultValues: { ...EMPTY_VALUES, email: route.params?.email ?? '' },
     mode: 'onTouched',
     mutation: useRegister(),
     fieldsByCode: { under_age: 'dob', email_taken: 'email' },
@@ -44,6 +43,7 @@ export default function CreateAccountScreen({ navigation }) {
   return (
     <AuthLayout
       modal
+      compact
       title="Create your account"
       message="For players aged 18 and over in New Zealand."
       alternative={{

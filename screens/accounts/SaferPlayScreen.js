@@ -8,7 +8,7 @@ import { gameColors, radii } from '../../styles/theme';
 
 const ADVICE = [
   { icon: 'wallet-outline', text: 'Only spend what you can afford to lose.' },
-  { icon: 'dice-multiple-outline', text: 'Every draw is random. No numbers are due.' },
+  { icon: 'dice-multiple-outline', text: 'Draws are random. No number is due.' },
   { icon: 'trending-down', text: 'Don’t play to win back what you’ve lost.' },
   { icon: 'account-heart-outline', text: 'If it’s stopped being fun, talk to someone.' },
 ];

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import HelplineCard from '../../components/accounts/HelplineCard';
 import IconList from '../../components/accounts/IconList';
@@ -96,6 +97,7 @@ function ExclusionForm({ player }) {
             options={periods}
             value={monthCount}
             onChange={setMonthCount}
+            chipStyle={styles.period}
           />
           {error && (
             <Notice tone="error" title="That wasn’t saved" message={getErrorMessage(error)} />
@@ -121,3 +123,7 @@ function ExclusionForm({ player }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  period: { minWidth: '45%' },
+});

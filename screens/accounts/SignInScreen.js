@@ -26,11 +26,11 @@ export default function SignInScreen({ navigation, route }) {
     <AuthLayout
       modal
       title="Welcome back"
-      message="Sign in to play, see your tickets and use your wallet."
+      message="Sign in to play and see your tickets."
       alternative={{
         prompt: 'New to Fantail?',
         label: 'Create an account',
-        onPress: () => navigation.replace('CreateAccount'),
+        onPress: () => navigation.replace('CreateAccount', { email: form.getValues('email') }),
       }}
     >
       {isExpired && (

@@ -20,7 +20,7 @@ function renderIdentityCheck({
 }
 
 async function sendPhoto(user) {
-  await pressButton(user, 'Take a photo');
+  await pressButton(user, 'Take photo');
   await pressButton(user, 'Send for review');
 }
 
@@ -79,7 +79,7 @@ describe('the identity check', () => {
       picker: { requestCameraPermission: async () => false },
     });
 
-    await pressButton(user, 'Take a photo');
+    await pressButton(user, 'Take photo');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe('the identity check', () => {
       picker: { choosePhoto: () => Promise.reject(new Error('Decoding failed')) },
     });
 
-    await pressButton(user, 'Choose a photo');
+    await pressButton(user, 'Choose photo');
 
     expect(await screen.findByText(/couldn’t open that photo/)).toBeOnTheScreen();
   });
