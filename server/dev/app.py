@@ -4,7 +4,7 @@ from flask import Flask
 from flask_cors import CORS
 from flask_mail import email_dispatched
 
-from dev import identity_routes, messages, payments, routes
+from dev import identity_routes, instant_routes, messages, payments, routes
 from dev.settings import load_dev_settings
 from dev.simulator import routes as simulator_routes
 from fantail.app import create_app
@@ -27,6 +27,7 @@ def create_dev_app(clock: Clock) -> Flask:
     app.register_blueprint(routes.blueprint)
     app.register_blueprint(messages.blueprint)
     app.register_blueprint(identity_routes.blueprint)
+    app.register_blueprint(instant_routes.blueprint)
     app.register_blueprint(simulator_routes.blueprint)
     app.register_blueprint(payments.blueprint)
     # The browser preview is served from another port.

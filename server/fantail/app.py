@@ -24,6 +24,7 @@ from fantail.draws import routes as draw_routes
 from fantail.draws.cache import configure_draw_cache
 from fantail.favourites import routes as favourite_routes
 from fantail.idempotency import routes as idempotency_routes
+from fantail.instant import routes as instant_routes
 from fantail.location import routes as location_routes
 from fantail.mail import configure_mail
 from fantail.notifications import routes as notification_routes
@@ -48,6 +49,7 @@ BLUEPRINTS = (
     draw_routes.blueprint,
     favourite_routes.blueprint,
     idempotency_routes.blueprint,
+    instant_routes.blueprint,
     location_routes.blueprint,
     notification_routes.blueprint,
     scan_routes.blueprint,

@@ -8,7 +8,7 @@ from sqlalchemy import insert
 
 from dev.draws import run_draw
 from dev.players import add_funds, add_verified_bank_account, create_player
-from dev.seed import favourites, subscriptions, tickets, wallet
+from dev.seed import favourites, instant, subscriptions, tickets, wallet
 from dev.seed.context import SeedContext
 from dev.settings import load_dev_accounts
 from dev.stores import generate_stores
@@ -67,6 +67,7 @@ def seed_history(clock: FakeClock) -> None:
     favourites.claim_ticket(context, ticket_to_claim)
     favourites.sell_cancelled_ticket(context)
     favourites.create_favourites(context)
+    instant.seed_plays(context)
     wallet.seed_pending_withdrawal(context)
     subscriptions.finish_inbox(context)
     get_session().commit()

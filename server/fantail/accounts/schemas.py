@@ -141,6 +141,7 @@ class ClosureBlockersSchema(ApiSchema):
     active_ticket_count = fields.Integer(required=True)
     pending_transaction_count = fields.Integer(required=True)
     unclaimed_prize_count = fields.Integer(required=True)
+    unfinished_play_count = fields.Integer(required=True)
 
 
 class PendingLimitSchema(ApiSchema):

@@ -10,6 +10,8 @@ from fantail.api.schemas import ApiSchema
 from fantail.database import get_session
 from fantail.idempotency import service
 from fantail.idempotency.models import Operation
+from fantail.instant.queries import get_play
+from fantail.instant.schemas import InstantPlaySchema
 from fantail.tickets.queries import get_ticket
 from fantail.tickets.schemas import TicketSchema
 from fantail.wallet.schemas import TransactionSchema
@@ -23,6 +25,7 @@ class KeyResolutionSchema(ApiSchema):
     operation = fields.Enum(Operation, by_value=True)
     transaction = fields.Nested(TransactionSchema)
     ticket = fields.Nested(TicketSchema)
+    instant_play = fields.Nested(InstantPlaySchema)
 
 
 @blueprint.post("/idempotency-keys/<key>/resolve")
@@ -44,4 +47,6 @@ def resolve_key(key: str, player_id: int) -> dict[str, Any]:
     }
     if operation == Operation.PURCHASE:
         resolution["ticket"] = get_ticket(player_id, int(transaction.ref))
+    if operation == Operation.INSTANT_PLAY:
+        resolution["instant_play"] = get_play(player_id, int(transaction.ref))
     return resolution

@@ -30,8 +30,8 @@ def list_in_person_plays(status: PrizeStatus, limit: int) -> Sequence[Row[Instan
     return get_session().execute(statement.order_by(InstantPlay.id).limit(limit)).all()
 
 
-def lock_play(play_id: int) -> InstantPlay:
-    play = get_session().get(InstantPlay, play_id, with_for_update=True, populate_existing=True)
+def get_any_play(play_id: int, *, lock: bool = False) -> InstantPlay:
+    play = get_session().get(InstantPlay, play_id, with_for_update=lock, populate_existing=True)
     if play is None:
         raise NotFoundError("instant play", play_id)
     return play
@@ -39,7 +39,7 @@ def lock_play(play_id: int) -> InstantPlay:
 
 def record_play_claim(play_id: int, claimant: str, operator: str) -> InstantPlay:
     """Mark the in-person prize of `play_id` as paid to `claimant`."""
-    play, now = lock_play(play_id), get_current_time()
+    play, now = get_any_play(play_id, lock=True), get_current_time()
     if play.prize_cents == 0:
         raise ServiceError(404, "no_prize", f"Instant play {play_id} won no prize.")
     description = f"The prize of {format_cents(play.prize_cents)} in instant play {play_id}"

@@ -84,7 +84,9 @@ def _generate_scratch_cells(game: InstantGame, prize_cents: int, random: Random)
     coin_amounts = [prize_cents] if prize_cents else []
     if prize_cents // 2 in game.prize_amounts:
         coin_amounts = random.choice([coin_amounts, [prize_cents // 2] * 2])
-    coins = [Cell(symbol=Symbol.COIN, amount_cents=cents, is_winning=True) for cents in coin_amounts]
+    coins = [
+        Cell(symbol=Symbol.COIN, amount_cents=cents, is_winning=True) for cents in coin_amounts
+    ]
     # At most two of each symbol, since three alike would read as a match.
     symbols = random.sample(LOSING_SYMBOLS * 2, CELL_COUNT - len(coins))
     return coins + [Cell(symbol=symbol, amount_cents=None, is_winning=False) for symbol in symbols]

@@ -69,11 +69,6 @@ class InstantOutcomeSchema(ApiSchema):
     stops = fields.List(fields.Integer(), required=True)
 
 
-class PlayPrizeStatus(fields.Enum[PrizeStatus]):
-    def get_value(self, play: InstantPlay, *_: Any, **__: Any) -> PrizeStatus | None:
-        return play.get_prize_status(get_current_time())
-
-
 class InstantPlaySchema(ApiSchema):
     id = Id(required=True)
     player_id = Id(required=True)
@@ -82,10 +77,15 @@ class InstantPlaySchema(ApiSchema):
     stake_cents = fields.Integer(required=True)
     outcome = fields.Nested(InstantOutcomeSchema, required=True)
     prize_cents = fields.Integer(required=True)
-    prize_status = PlayPrizeStatus(PrizeStatus, by_value=True, required=True, allow_none=True)
+    prize_status = fields.Enum(PrizeStatus, by_value=True, required=True, allow_none=True)
     claim_by = fields.DateTime(required=True, allow_none=True)
     at = fields.DateTime(required=True)
     revealed_at = fields.DateTime(required=True, allow_none=True)
+
+    def get_attribute(self, obj: InstantPlay, attr: str, default: Any) -> Any:
+        if attr == "prize_status":
+            return obj.get_prize_status(get_current_time())
+        return super().get_attribute(obj, attr, default)
 
 
 class InstantPlayPageSchema(PageSchema):

@@ -1,12 +1,17 @@
 """`flask prizes`: in-person claims."""
 
+import re
+
 import click
 
 from fantail.accounts.models import Player
+from fantail.api.schemas import ID_PATTERN
 from fantail.commands import BackOfficeGroup, format_time, operator_option, print_table
 from fantail.database import get_session
 from fantail.draws.operator_input import parse_draw_id
+from fantail.instant import claims as instant_claims
 from fantail.money import format_cents
+from fantail.services import get_current_time
 from fantail.settlement import claims
 from fantail.settlement.models import PrizeStatus
 from fantail.tickets.results import load_ticket_results
@@ -30,6 +35,23 @@ def _parse_claimant(text: str) -> str:
     return " ".join(text.split())
 
 
+def _parse_play_id(text: str) -> int:
+    match = re.fullmatch(f"(?:instant-?)?({ID_PATTERN})", text.strip(), re.IGNORECASE)
+    if match is None:
+        raise click.BadParameter(f"{text!r} is not a play reference such as instant-12")
+    return int(match[1])
+
+
+play_argument = click.argument("play_id", type=_parse_play_id, metavar="PLAY")
+claimant_option = click.option(
+    "--claimant",
+    type=_parse_claimant,
+    metavar="NAME",
+    required=True,
+    help="The name on the claimant's photo ID.",
+)
+
+
 @commands.command("list")
 @click.option(
     "--status",
@@ -40,19 +62,28 @@ def _parse_claimant(text: str) -> str:
 @click.option("--limit", type=click.IntRange(1, 10_000), default=100, show_default=True)
 def list_prizes(status: str, limit: int) -> None:
     """List prizes above the automatic limit."""
+    prize_status = LISTED_STATUSES[status]
+    ticket_rows = [
+        (
+            prize.paid_at or prize.expires_at,
+            ticket.serial,
+            prize.draw_id,
+            prize.amount_cents,
+            player,
+        )
+        for prize, ticket, player in claims.list_in_person_prizes(prize_status, limit)
+    ]
+    play_rows = [
+        (listed_at, f"instant-{play.id}", play.game_id.value, play.prize_cents, player)
+        for play, player in instant_claims.list_in_person_plays(prize_status, limit)
+        if (listed_at := play.paid_at or play.claim_by)
+    ]
+    rows = sorted(ticket_rows + play_rows, key=lambda row: row[0], reverse=status != "unclaimed")
     print_table(
-        ("Serial", "Draw", "Prize", "Paid" if status == "paid" else "Claim by", "Holder"),
+        ("Serial", "Draw or game", "Prize", "Paid" if status == "paid" else "Claim by", "Holder"),
         [
-            (
-                ticket.serial,
-                prize.draw_id,
-                format_cents(prize.amount_cents),
-                format_time(prize.paid_at or prize.expires_at),
-                _format_holder(player),
-            )
-            for prize, ticket, player in claims.list_in_person_prizes(
-                LISTED_STATUSES[status], limit
-            )
+            (serial, source, format_cents(cents), format_time(listed_at), _format_holder(player))
+            for listed_at, serial, source, cents, player in rows[:limit]
         ],
     )
 
@@ -86,13 +117,7 @@ def show_prizes(serial_parts: tuple[str, ...]) -> None:
 @click.argument("serial_parts", metavar="SERIAL", nargs=-1, required=True)
 @click.option("--draw", "draw_id", type=parse_draw_id, metavar="DRAW_ID", required=True)
 @click.option("--validation-code", help="Printed on a paper ticket, and required for one.")
-@click.option(
-    "--claimant",
-    type=_parse_claimant,
-    metavar="NAME",
-    required=True,
-    help="The name on the claimant's photo ID.",
-)
+@claimant_option
 @operator_option
 def claim_prize(
     serial_parts: tuple[str, ...],
@@ -113,3 +138,32 @@ def claim_prize(
     prize = claims.record_claim(ticket, draw_id, validation_code, claimant, operator)
     get_session().commit()
     click.echo(f"Claim recorded. Pay {format_cents(prize.amount_cents)} to {claimant}.")
+
+
+@commands.command("show-instant")
+@play_argument
+def show_instant_prize(play_id: int) -> None:
+    """Show an instant play's holder and prize. PLAY is a reference such as instant-12."""
+    play = instant_claims.get_any_play(play_id)
+    player = get_session().get_one(Player, play.player_id)
+    status = play.get_prize_status(get_current_time()) or "no prize"
+    click.echo(f"Play instant-{play.id}: {play.game_name}, {format_time(play.at)}")
+    click.echo(f"Holder: {_format_holder(player)}, born {player.dob}")
+    click.echo(f"Prize: {format_cents(play.prize_cents)}, {status}")
+
+
+@commands.command("claim-instant")
+@play_argument
+@claimant_option
+@operator_option
+def claim_instant_prize(play_id: int, claimant: str, operator: str) -> None:
+    """Record an in-person claim for an instant play.
+
+    It moves no money: pay the claimant after it succeeds. A prize can be claimed once.
+
+    \b
+    flask prizes claim-instant instant-12 --claimant "Mere Tipene"
+    """
+    play = instant_claims.record_play_claim(play_id, claimant, operator)
+    get_session().commit()
+    click.echo(f"Claim recorded. Pay {format_cents(play.prize_cents)} to {claimant}.")

@@ -7,6 +7,7 @@ from sqlalchemy import func, or_, select
 from fantail.accounts.models import Player
 from fantail.database import get_session
 from fantail.errors import NotFoundError
+from fantail.instant.queries import match_unrevealed_prize_transactions, select_unrevealed_prize_sum
 from fantail.pagination import Page, paginate
 from fantail.services import get_current_time, get_services, get_settings
 from fantail.wallet.models import Transaction, TransactionStatus, TransactionType, Wallet
@@ -20,6 +21,7 @@ class WalletSummary:
     pending_withdraw_cents: int
     available_cents: int
     pending_top_up_cents: int
+    unrevealed_prize_cents: int
     weekly_spend_cents: int
     weekly_limit_cents: int
     payments_available: bool
@@ -46,17 +48,18 @@ def get_wallet_summary(player_id: int) -> WalletSummary:
     )
     # One statement, so that a completing top-up is counted as pending or in the balance, not both.
     statement = (
-        select(Wallet, Player, pending_top_up_sum)
+        select(Wallet, Player, pending_top_up_sum, select_unrevealed_prize_sum(player_id))
         .join_from(Wallet, Player)
         .where(Wallet.player_id == player_id)
     )
-    wallet, player, pending_top_up_cents = get_session().execute(statement).one()
+    wallet, player, pending_top_up_cents, unrevealed_cents = get_session().execute(statement).one()
     now, settings = get_current_time(), get_settings()
     return WalletSummary(
         balance_cents=wallet.balance_cents,
         pending_withdraw_cents=wallet.pending_withdraw_cents,
         available_cents=wallet.available_cents,
         pending_top_up_cents=int(pending_top_up_cents),
+        unrevealed_prize_cents=int(unrevealed_cents),
         weekly_spend_cents=sum_weekly_spend(player_id, now),
         weekly_limit_cents=player.get_weekly_limit_cents(now),
         payments_available=get_services().payment_gateway is not None,
@@ -66,8 +69,12 @@ def get_wallet_summary(player_id: int) -> WalletSummary:
     )
 
 
-def list_transactions(player_id: int, cursor: int | None, limit: int) -> Page[Transaction]:
+def list_transactions(
+    player_id: int, cursor: int | None, limit: int, hide_unrevealed: bool = False
+) -> Page[Transaction]:
     statement = select(Transaction).filter_by(player_id=player_id)
+    if hide_unrevealed:
+        statement = statement.where(~match_unrevealed_prize_transactions(player_id))
     return paginate(statement, Transaction.id, cursor, limit)
 
 

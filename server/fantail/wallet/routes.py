@@ -6,7 +6,6 @@ from fantail.api.auth import require_player
 from fantail.api.blueprint import Blueprint
 from fantail.api.idempotency import require_idempotency_key
 from fantail.api.rate_limits import get_player_key, limit_spending, limiter
-from fantail.api.schemas import PageQuerySchema
 from fantail.database import get_session
 from fantail.pagination import Page
 from fantail.services import get_settings
@@ -20,7 +19,12 @@ from fantail.wallet.payment_schemas import (
     TopUpSchema,
     WithdrawalSchema,
 )
-from fantail.wallet.schemas import TransactionPageSchema, TransactionSchema, WalletSchema
+from fantail.wallet.schemas import (
+    TransactionPageSchema,
+    TransactionQuerySchema,
+    TransactionSchema,
+    WalletSchema,
+)
 
 blueprint = Blueprint("wallet", __name__, description="The balance and its transactions")
 
@@ -35,7 +39,7 @@ def get_wallet(player_id: int) -> queries.WalletSummary:
 
 @blueprint.get("/wallet/transactions")
 @require_player
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(TransactionQuerySchema, location="query")
 @blueprint.response(200, TransactionPageSchema)
 def list_transactions(query: dict[str, Any], player_id: int) -> Page[Transaction]:
     """List the player's transactions, newest first."""

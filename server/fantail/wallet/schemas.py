@@ -1,6 +1,6 @@
 from marshmallow import fields, validate
 
-from fantail.api.schemas import ApiSchema, Id, PageSchema
+from fantail.api.schemas import ApiSchema, Id, PageQuerySchema, PageSchema
 from fantail.wallet.models import TransactionStatus, TransactionType
 
 
@@ -9,6 +9,10 @@ class WalletSchema(ApiSchema):
     pending_withdraw_cents = fields.Integer(required=True)
     available_cents = fields.Integer(required=True)
     pending_top_up_cents = fields.Integer(required=True)
+    unrevealed_prize_cents = fields.Integer(
+        required=True,
+        metadata={"description": "Credited by instant plays whose reveal has not ended."},
+    )
     weekly_spend_cents = fields.Integer(required=True)
     weekly_limit_cents = fields.Integer(required=True)
     payments_available = fields.Boolean(required=True)
@@ -43,6 +47,13 @@ class TransactionSchema(ApiSchema):
     details = fields.Nested(TransactionDetailsSchema, required=True)
     idempotency_key = fields.String(required=True, allow_none=True)
     at = fields.DateTime(required=True)
+
+
+class TransactionQuerySchema(PageQuerySchema):
+    hide_unrevealed = fields.Boolean(
+        load_default=False,
+        metadata={"description": "Omit the prizes of instant plays whose reveal has not ended."},
+    )
 
 
 class TransactionPageSchema(PageSchema):

@@ -261,6 +261,58 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_favourites_player_id"), "favourites", ["player_id"], unique=False)
     op.create_table(
+        "instant_plays",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("player_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "game_id",
+            sa.Enum(
+                "southern-cross",
+                "paua-shells",
+                "golden-bay",
+                name="instantgameid",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("stake_cents", sa.BigInteger(), nullable=False),
+        sa.Column("outcome", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("prize_cents", sa.BigInteger(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revealed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claim_by", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(prize_cents > 0) = (paid_at IS NOT NULL OR claim_by IS NOT NULL)",
+            name=op.f("ck_instant_plays_prize_paid_or_claimable"),
+        ),
+        sa.CheckConstraint(
+            "stake_cents > 0 AND prize_cents >= 0", name=op.f("ck_instant_plays_amounts_in_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["player_id"], ["players.id"], name=op.f("fk_instant_plays_player_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_instant_plays")),
+    )
+    op.create_index(
+        op.f("ix_instant_plays_claim_by"),
+        "instant_plays",
+        ["claim_by"],
+        unique=False,
+        postgresql_where=sa.text("claim_by IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_instant_plays_player_id"),
+        "instant_plays",
+        ["player_id"],
+        unique=False,
+        postgresql_where=sa.text("revealed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_instant_plays_player_id_id"), "instant_plays", ["player_id", "id"], unique=False
+    )
+    op.create_table(
         "notification_preferences",
         sa.Column("player_id", sa.BigInteger(), nullable=False),
         sa.Column("jackpot_reminder", sa.Boolean(), nullable=False),
@@ -798,6 +850,18 @@ def downgrade() -> None:
         postgresql_where=sa.text("jackpot_reminder"),
     )
     op.drop_table("notification_preferences")
+    op.drop_index(op.f("ix_instant_plays_player_id_id"), table_name="instant_plays")
+    op.drop_index(
+        op.f("ix_instant_plays_player_id"),
+        table_name="instant_plays",
+        postgresql_where=sa.text("revealed_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_instant_plays_claim_by"),
+        table_name="instant_plays",
+        postgresql_where=sa.text("claim_by IS NOT NULL"),
+    )
+    op.drop_table("instant_plays")
     op.drop_index(op.f("ix_favourites_player_id"), table_name="favourites")
     op.drop_table("favourites")
     op.drop_index(

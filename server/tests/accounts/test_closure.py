@@ -22,6 +22,7 @@ NO_BLOCKERS = {
     "activeTicketCount": 0,
     "pendingTransactionCount": 0,
     "unclaimedPrizeCount": 0,
+    "unfinishedPlayCount": 0,
 }
 
 
