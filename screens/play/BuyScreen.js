@@ -37,9 +37,15 @@ const SKELETON = (
 );
 
 export default function BuyScreen({ navigation, route }) {
-  // A deep link can name any game.
+  // A deep link can name any game, also while Buy is open for another.
   const game = TICKET_GAME_CODES.includes(route.params?.game) ? route.params.game : 'main';
-  const editor = useLineEditor({ ...route.params, game });
+  return (
+    <TicketForm key={game} game={game} initialSelection={route.params} navigation={navigation} />
+  );
+}
+
+function TicketForm({ game, initialSelection, navigation }) {
+  const editor = useLineEditor({ ...initialSelection, game });
   const { rules, bonusRules, lines, withBonus, pricedLineCount } = editor;
   const [drawCount, setDrawCount] = useState(1);
   const [openSheet, setOpenSheet] = useState(null);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildFavourite } from '../fixtures/favourites';
 import { buildGamesPage } from '../fixtures/games';
@@ -136,4 +136,11 @@ it('shows prizes with their odds in How to play', async () => {
 it('opens Big Six for a link that names an unknown game', async () => {
   await renderBuy({ game: 'bingo' });
   expect(screen.getByRole('heading', { name: 'Big Six' })).toBeOnTheScreen();
+});
+
+it("does not carry one game's numbers into another that a link opens", async () => {
+  const { navigation, press } = await renderBuy();
+  await press('Number 40');
+  await act(async () => navigation.navigate('Buy', { game: 'target' }));
+  expect(screen.getByLabelText('Your picks: none yet')).toBeOnTheScreen();
 });
