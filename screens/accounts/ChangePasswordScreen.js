@@ -9,7 +9,7 @@ import {
 } from '../../components/accounts/fields';
 import PlayerContent from '../../components/accounts/PlayerContent';
 import SubmitButton from '../../components/accounts/SubmitButton';
-import { Button, ConfirmDialog, Screen, showToast, Text } from '../../components/ui';
+import { ConfirmDialog, Screen, showToast, Text } from '../../components/ui';
 import { useChangePassword } from '../../hooks/useAccount';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -23,13 +23,13 @@ export default function ChangePasswordScreen() {
         title="Change your password"
         message="Sign in to change it, or to reset one that you’ve forgotten."
       >
-        {(player) => <PasswordForm email={player.email} />}
+        {() => <PasswordForm />}
       </PlayerContent>
     </Screen>
   );
 }
 
-function PasswordForm({ email }) {
+function PasswordForm() {
   const navigation = useNavigation();
   const form = useAccountForm({
     defaultValues: { password: '', newPassword: '' },
@@ -45,18 +45,15 @@ function PasswordForm({ email }) {
     showToast('Password changed. Other devices are signed out.');
   }
 
-  function openReset() {
-    allowExit();
-    navigation.replace('ResetPassword', { email });
-  }
-
   return (
     <>
       <Text color="muted">You’ll stay signed in here, and every other device is signed out.</Text>
       <CurrentPasswordField label="Current password" {...buildNextKeyProps(form, 'newPassword')} />
       <NewPasswordField name="newPassword" label="New password" {...buildSubmitKeyProps(form)} />
       <SubmitButton form={form} label="Save password" />
-      <Button variant="link" label="Forgot your password?" onPress={openReset} />
+      <Text variant="small" color="dim" align="center">
+        Forgotten your current password? Sign out, then reset it from the sign-in screen.
+      </Text>
       <ConfirmDialog {...dialogProps} />
     </>
   );
