@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { findFirstDraw } from '../../utils/subscriptions';
+import { buildFavourite } from '../fixtures/favourites';
 import { buildGamesPage } from '../fixtures/games';
 import { buildPage } from '../fixtures/page';
 import { buildPlayer } from '../fixtures/player';
@@ -117,7 +118,7 @@ it.each([
   [
     'From a favourite',
     'GET /favourites',
-    { id: '1', game: 'main', lines: LINES, withBonus: false, costCents: 70 },
+    buildFavourite({ lines: LINES, withBonus: false }),
   ],
 ])('prefills the lines: %s', async (sourceName, route, source) => {
   const { user } = await renderForm({ params: {}, api: { [route]: buildPage([source]) } });
