@@ -22,10 +22,10 @@ const LIMIT_BADGE = { ...ON_HOLD_BADGE, label: 'Over your limit' };
 
 const hasSeveralDailyDraws = (game) => game === 'keno';
 
-/** Returns "1 pm" for "13:00" and "7:30 pm" for "19:30". */
+/** Returns "1 pm" for "13:00" and "7:30 pm" for "19:30", with a no-break space. */
 export function formatClockTime(closeTime) {
   const [hour, minute] = closeTime.split(':');
-  return `${hour % 12 || 12}${minute === '00' ? '' : `:${minute}`} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${hour % 12 || 12}${minute === '00' ? '' : `:${minute}`}\u00a0${hour < 12 ? 'am' : 'pm'}`;
 }
 
 /** "Every draw", "Every Saturday" or "Every Friday, 6 pm" */

@@ -31,7 +31,7 @@ export default function ReminderSettings() {
   return (
     <>
       <SectionHeading variant="overline" title="Notifications" />
-      <PushPermissionNotice reason="We'll tell you when your results are ready or your account needs attention." />
+      <PushPermissionNotice reason="We’ll tell you when your results are ready or your account needs attention." />
       {query.data ? <ReminderControls savedPreferences={query.data} /> : <Fallback query={query} />}
     </>
   );
@@ -42,7 +42,7 @@ function Fallback({ query }) {
     return (
       <Notice
         tone="error"
-        title="We couldn't load your reminder settings"
+        title="We couldn’t load your reminder settings"
         message={getErrorMessage(query.error)}
         action={{ label: 'Try again', onPress: () => query.refetch() }}
       />
@@ -99,7 +99,7 @@ function ReminderControls({ savedPreferences }) {
       {saving.isError && (
         <Notice
           tone="error"
-          title="That change wasn't saved"
+          title="That change wasn’t saved"
           message={getErrorMessage(saving.error)}
         />
       )}
@@ -108,7 +108,7 @@ function ReminderControls({ savedPreferences }) {
 }
 
 function describeReminder({ isOnline, isSelfExcluded }) {
-  if (isSelfExcluded) return "Off while you're self-excluded";
+  if (isSelfExcluded) return 'Off while you’re self-excluded';
   if (!isOnline) return 'Go online to change this';
   return 'The Bonus Ball jackpot, before each Big Six draw';
 }

@@ -36,7 +36,7 @@ export default function SubscriptionForm({ selection }) {
   const drawsQuery = useStartingDraws(game);
   const { permission, requestPermission } = usePushPermission();
   const [choices, setChoices] = useState({ frequency: 'everyDraw' });
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [submittedPlanText, setSubmittedPlanText] = useState(null);
   const { dialogProps, allowExit } = useDiscardGuard(editor.isDirty);
   const creation = useCreateSubscription({ onSuccess: handleCreated });
   const title = `${GAMES[game].name} subscription`;
@@ -78,22 +78,25 @@ export default function SubscriptionForm({ selection }) {
     : { frequency: 'everyDraw' };
   const costCents = calculateTicketCost({ ...editor, lineCount: lines.length });
   const price = lines.length > 0 ? ` for ${formatCents(costCents)} a draw` : '';
-  const existingId = creation.error?.details?.subscriptionId;
+  const plan = { game, lines, withBonus, ...schedule };
+  // A refusal is about the plan that was sent, so an edit clears it.
+  const error = JSON.stringify(plan) === submittedPlanText ? creation.error : null;
+  const existingId = error?.details?.subscriptionId;
 
   function submitPlan() {
-    setHasSubmitted(true);
-    if (editor.isValid) creation.submit({ game, lines, withBonus, ...schedule });
+    setSubmittedPlanText(JSON.stringify(plan));
+    if (editor.isValid) creation.submit(plan);
   }
 
   const footer = (
     <>
-      {hasSubmitted && !editor.isValid && (
+      {submittedPlanText !== null && !editor.isValid && (
         <Notice tone="error" message={editor.validationMessage} />
       )}
-      {creation.error && editor.isValid && (
+      {error && editor.isValid && (
         <Notice
           tone="error"
-          message={getErrorMessage(creation.error)}
+          message={getErrorMessage(error)}
           action={existingId && { label: 'See it', onPress: () => openSubscription(existingId) }}
         />
       )}

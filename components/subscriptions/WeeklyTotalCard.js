@@ -1,7 +1,6 @@
 import { usePlayer } from '../../hooks/usePlayer';
 import { formatCents, formatCentsCompact } from '../../utils/money';
 import { isRunning } from '../../utils/subscriptions';
-import { formatCount } from '../../utils/text';
 import { HeroCard, Text } from '../ui';
 
 /** What the running ones among `subscriptions` cost in a week. It renders nothing if none runs. */
@@ -11,7 +10,7 @@ export default function WeeklyTotalCard({ subscriptions }) {
   if (running.length === 0) return null;
 
   const totalCents = running.reduce((total, { weeklyCostCents }) => total + weeklyCostCents, 0);
-  const count = formatCount(running.length, 'running subscription');
+  const count = `${running.length} running`;
   const limit = player && `${formatCentsCompact(player.weeklySpendLimit)} weekly limit`;
 
   return (

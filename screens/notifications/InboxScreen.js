@@ -60,19 +60,19 @@ export default function InboxScreen({ navigation }) {
       <SignInRequired
         icon="bell-outline"
         title="Your messages live here"
-        message="Sign in to hear when your results are ready, and to get jackpot reminders if you want them."
+        message="Sign in to hear when your results are ready, and to turn on jackpot reminders."
       >
         <PagedList
           query={query}
           gap={spacing.sm}
           renderItem={renderNotification}
           skeleton={<SkeletonRows count={6} />}
-          errorTitle="We couldn't load your inbox"
+          errorTitle="We couldn’t load your inbox"
           empty={{
             icon: 'bell-outline',
             title: 'No messages yet',
             message:
-              "We'll write here when your results are ready or your account needs attention. Jackpot reminders are up to you.",
+              'We’ll write here when your results are ready or your account needs attention. Jackpot reminders are up to you.',
             secondaryAction: {
               label: 'Reminder settings',
               onPress: () => navigation.navigate('Settings'),

@@ -14,6 +14,7 @@ from fantail.database import Base, get_session
 from fantail.draws.schedule import advance_draws
 from fantail.settings import Settings
 from tests import factories
+from tests.fakes.scheduler import FakeScheduler
 from tests.fakes.services import create_fake_services
 
 DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///fantail_test")
@@ -98,6 +99,16 @@ def services(app):
 @pytest.fixture
 def clock(services):
     return services.clock
+
+
+@pytest.fixture
+def scheduler(clock):
+    return FakeScheduler(clock)
+
+
+@pytest.fixture
+def push_sender(services):
+    return services.push_sender
 
 
 @pytest.fixture

@@ -90,6 +90,17 @@ it('leads to the existing subscription when it is a repeat', async () => {
   expect(navigation.getCurrentRoute().params).toEqual({ subscriptionId: '5' });
 });
 
+it('clears a refusal when the plan changes', async () => {
+  const refusal = refuseWith(409, 'subscription_exists', { subscriptionId: '5' });
+  const { user } = await renderForm({ api: { 'POST /subscriptions': refusal } });
+  await user.press(await findButton(SUBSCRIBE_LABEL));
+  await findButton('See it');
+
+  await chooseWednesday(user);
+
+  expect(screen.queryByRole('button', { name: 'See it' })).toBeNull();
+});
+
 it('asks for push permission once a subscription exists', async () => {
   const push = createFakePush({ permission: 'undetermined' });
   const { user } = await renderForm({ services: { push } });
@@ -115,11 +126,7 @@ it('removes the chooser and the form from the stack after creation', async () =>
 
 it.each([
   ['From a ticket', 'GET /tickets', buildTicket({ lines: LINES, withBonus: false })],
-  [
-    'From a favourite',
-    'GET /favourites',
-    buildFavourite({ lines: LINES, withBonus: false }),
-  ],
+  ['From a favourite', 'GET /favourites', buildFavourite({ lines: LINES, withBonus: false })],
 ])('prefills the lines: %s', async (sourceName, route, source) => {
   const { user } = await renderForm({ params: {}, api: { [route]: buildPage([source]) } });
 

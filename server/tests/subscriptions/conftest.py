@@ -1,8 +1,0 @@
-import pytest
-
-from tests.fakes.scheduler import FakeScheduler
-
-
-@pytest.fixture
-def scheduler(clock):
-    return FakeScheduler(clock)
