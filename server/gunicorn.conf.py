@@ -14,3 +14,6 @@ worker_connections = 10_000
 keepalive = 75
 # Longer than the payment gateway's 10 seconds, so that a restart lets a top-up finish.
 graceful_timeout = 20
+
+# Its default path is shared by every gunicorn that the user runs.
+control_socket_disable = True

@@ -1,11 +1,13 @@
 """Large, consistent data sets, loaded with COPY, for the fault tests and the benchmarks."""
 
 import random
+from dataclasses import asdict
 from datetime import timedelta
 
-from sqlalchemy import select, text
+from sqlalchemy import insert, select, text
 
 from dev.players import create_player
+from dev.stores import generate_stores
 from fantail.accounts.models import PlayerSession
 from fantail.accounts.sessions import encode_session_token
 from fantail.database import get_session
@@ -24,6 +26,7 @@ DISTINCT_LINE_COUNT = 200_000
 PAPER_TICKET_SHARE = 0.3
 OPENING_BALANCE_CENTS = 500_00
 TERMINAL_KEY = "bulk-data-terminal-key"
+VALIDATION_CODE = "12345678"
 PASSWORD = "bulk-data-password"
 
 _COPY_TICKETS = """
@@ -64,25 +67,17 @@ _INSERT_PURCHASES = """
 
 
 def load_players(player_count: int) -> int:
-    """Fill an empty database with funded players, ids 1 and up. Return a terminal's id."""
+    """Load stores and funded players, ids 1 and up. Return a terminal's id."""
     session = get_session()
     create_player("player-1@fantail.test", PASSWORD).weekly_limit_cents = 500_00
     session.flush()
     session.execute(text(_CLONE_FIRST_PLAYER), {"player_count": player_count})
     session.execute(text("SELECT setval('players_id_seq', max(id)) FROM players"))
     session.execute(text(_INSERT_WALLETS_AND_SESSIONS), {"balance_cents": OPENING_BALANCE_CENTS})
-    store = Store(
-        code="1",
-        name="Harbour Books",
-        lat=-45.87,
-        lng=170.5,
-        street="12 Harbour Street",
-        town="Dunedin",
-        hours="Mon-Sun 08:00-20:00",
+    store_ids = session.scalars(
+        insert(Store).returning(Store.id), [asdict(r) for r in generate_stores()]
     )
-    session.add(store)
-    session.flush()
-    terminal = create_terminal(store.id, TERMINAL_KEY)
+    terminal = create_terminal(store_ids.first(), TERMINAL_KEY)
     session.commit()
     return terminal.id
 
@@ -107,7 +102,7 @@ def load_tickets(draw: Draw, ticket_count: int, player_count: int, terminal_id: 
         for _ in range(ticket_count):
             lines = b"".join(random.choices(packed_lines, k=LINES_PER_TICKET))
             if terminal_id is not None and random.random() < PAPER_TICKET_SHARE:
-                owner_columns = (None, terminal_id, "12345678")
+                owner_columns = (None, terminal_id, VALIDATION_CODE)
             else:
                 owner_columns = (random.randint(1, player_count), None, None)
             copy.write_row((generate_serial(), "main", lines, *shared_columns, *owner_columns))

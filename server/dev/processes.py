@@ -77,11 +77,13 @@ class Deployment:
         services = replace(create_fake_services(), clock=SystemClock())
         return create_app(Settings(**self.settings), services)
 
-    def start_redis(self) -> subprocess.Popen[bytes]:
+    def start_redis(self) -> None:
         options = ["--bind", LOOPBACK_HOST, "--port", str(self.redis_port), "--save", ""]
-        process = self._start("redis", ["redis-server", *options])
+        self._redis_process = self._start("redis", ["redis-server", *options])
         wait_until(redis.Redis(LOOPBACK_HOST, self.redis_port).ping)
-        return process
+
+    def stop_redis(self) -> None:
+        kill_process_group(self._redis_process)
 
     def start_api(self, worker_count: int = 2) -> subprocess.Popen[bytes]:
         options = ["--bind", f"{LOOPBACK_HOST}:{self.api_port}", "--workers", str(worker_count)]

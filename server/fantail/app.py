@@ -13,7 +13,7 @@ from fantail.api import health
 from fantail.api.blueprint import DrawIdConverter, IdConverter
 from fantail.api.caching import configure_public_cache
 from fantail.api.error_handlers import register_error_handlers
-from fantail.api.json import OrjsonProvider
+from fantail.api.json import FastJsonProvider
 from fantail.api.rate_limits import configure_rate_limits
 from fantail.api.request_logging import register_request_logging
 from fantail.api.schemas import ErrorSchema
@@ -78,7 +78,7 @@ class FantailApi(Api):
 
 def create_app(settings: Settings, services: Services) -> Flask:
     app = Flask("fantail", static_folder=None)
-    app.json = OrjsonProvider(app)
+    app.json = FastJsonProvider(app)
     app.config["MAX_CONTENT_LENGTH"] = settings.max_body_bytes
     app.extensions["settings"] = settings
     app.extensions["services"] = services

@@ -49,6 +49,7 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         worker_prefetch_multiplier=1,
         worker_hijack_root_logger=False,
         broker_connection_max_retries=None,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         beat_schedule={
             "tick": {
                 "task": run_tick.name,

@@ -16,15 +16,18 @@ from fantail.settings import Settings
 from tests import factories
 from tests.fakes.scheduler import FakeScheduler
 from tests.fakes.services import create_fake_services
+from tests.openapi import validate_response
 
 DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///fantail_test")
 
 
 class IsolatedClient(FlaskClient):
-    """Gives each request its own app context and session, as a server does."""
+    """Gives each request its own app context and session, and validates its response."""
 
     def open(self, *args, **kwargs):
-        return contextvars.Context().run(super().open, *args, **kwargs)
+        response = contextvars.Context().run(super().open, *args, **kwargs)
+        validate_response(response)
+        return response
 
 
 class IsolatedCliRunner(FlaskCliRunner):

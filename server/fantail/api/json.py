@@ -1,12 +1,12 @@
 from typing import Any
 
-import orjson
 from flask.json.provider import JSONProvider
+from pydantic_core import from_json, to_json
 
 
-class OrjsonProvider(JSONProvider):
+class FastJsonProvider(JSONProvider):
     def dumps(self, obj: Any, **kwargs: Any) -> str:
-        return orjson.dumps(obj).decode()
+        return to_json(obj).decode()
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        return orjson.loads(s)
+        return from_json(s, allow_inf_nan=False)

@@ -6,8 +6,9 @@ from fantail.live_events import REDIS_TIMEOUT_OPTIONS
 from fantail.services import get_settings
 from fantail.settings import Settings
 
-# Without Redis, each process enforces the same limits from its own memory.
-limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)
+# Without Redis, each process enforces the same limits from its own memory. Flask-Limiter retries
+# only the first request that fails; `swallow_errors` lets the others then in flight through.
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
 
 
 def configure_rate_limits(app: Flask, settings: Settings) -> None:

@@ -6,7 +6,7 @@ import secrets
 import time
 
 from flask import Flask, Response, g, has_request_context, request
-from pythonjsonlogger.orjson import OrjsonFormatter
+from pythonjsonlogger.json import JsonFormatter
 
 REQUEST_ID_HEADER = "X-Request-ID"
 _REQUEST_ID_PATTERN = re.compile("[A-Za-z0-9._-]{1,64}")
@@ -16,7 +16,7 @@ logger = logging.getLogger("fantail.requests")
 
 def configure_json_logging(level: str) -> None:
     handler = logging.StreamHandler()
-    handler.setFormatter(OrjsonFormatter("%(levelname)s %(name)s %(message)s", timestamp=True))
+    handler.setFormatter(JsonFormatter("%(levelname)s %(name)s %(message)s", timestamp=True))
     handler.addFilter(_attach_request_id)
     logging.basicConfig(level=level, handlers=[handler])
     # Celery reports every task at INFO, and the tick starts several every few seconds.

@@ -6,7 +6,7 @@ the primary key until the transaction ends, and a refusal rolls the key back wit
 
 from hashlib import sha256
 
-import orjson
+from pydantic_core import to_json
 from sqlalchemy.dialects.postgresql import insert
 
 from fantail.database import get_session
@@ -24,7 +24,7 @@ def reserve_key(
 
     `request_values` is what a repeat must equal. Its hash is stored, so it holds no secret.
     """
-    request_hash = sha256(orjson.dumps(request_values, default=list)).digest()
+    request_hash = sha256(to_json(request_values)).digest()
     stored = _insert_or_get_key(owner, owner_id, key, operation, request_hash)
     if stored is None:
         return True

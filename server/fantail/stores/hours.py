@@ -3,7 +3,6 @@
 import re
 from collections import defaultdict
 from dataclasses import dataclass
-from functools import lru_cache
 
 MINUTES_PER_DAY = 24 * 60
 DAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
@@ -39,7 +38,6 @@ class OpeningPeriod:
     closes_minute: int
 
 
-@lru_cache(maxsize=4096)
 def parse_hours(text: str) -> tuple[OpeningPeriod, ...]:
     """Return the periods of `text`. A later rule replaces an earlier one for the days it names."""
     ranges_by_day: dict[int, list[tuple[int, int]]] = {}

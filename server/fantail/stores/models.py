@@ -1,7 +1,6 @@
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fantail.database import Base, PrimaryKey
-from fantail.stores.hours import OpeningPeriod, parse_hours
 
 
 class Store(Base):
@@ -18,7 +17,3 @@ class Store(Base):
     town: Mapped[str]
     hours: Mapped[str]
     active: Mapped[bool] = mapped_column(default=True)
-
-    @property
-    def opening_hours(self) -> tuple[OpeningPeriod, ...]:
-        return parse_hours(self.hours)

@@ -1,6 +1,10 @@
+from functools import lru_cache
+
 from marshmallow import fields
 
-from fantail.api.schemas import ApiSchema, Id, PageSchema
+from fantail.api.schemas import ApiSchema, Id, PageSchema, PrebuiltList
+from fantail.stores.hours import parse_hours
+from fantail.stores.models import Store
 
 
 class OpeningPeriodSchema(ApiSchema):
@@ -23,4 +27,23 @@ class StoreSchema(ApiSchema):
 
 
 class StorePageSchema(PageSchema):
-    items = fields.List(fields.Nested(StoreSchema), required=True)
+    items = PrebuiltList(fields.Nested(StoreSchema), required=True)
+
+
+def format_store(store: Store) -> dict[str, object]:
+    """Return StoreSchema's JSON directly, since the list holds every store in the country."""
+    return {
+        "id": str(store.id),
+        "name": store.name,
+        "lat": store.lat,
+        "lng": store.lng,
+        "street": store.street,
+        "town": store.town,
+        "hours": store.hours,
+        "openingHours": _format_opening_hours(store.hours),
+    }
+
+
+@lru_cache(maxsize=4096)
+def _format_opening_hours(hours: str) -> object:
+    return OpeningPeriodSchema(many=True).dump(parse_hours(hours))
