@@ -12,17 +12,19 @@ import { formatSerial } from './serials';
 import { formatCount } from './text';
 import { countCalendarDays, formatDate, formatDay, formatLongDay, formatTime } from './time';
 
+const NO_BREAK_SPACE = '\u00a0';
 const DEADLINE_WARNING_DAY_COUNT = 30;
 
 const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');
-const formatDrawTime = ({ drawAt }) => `${formatLongDay(drawAt)} at ${formatTime(drawAt)}`;
+const formatDrawTime = ({ drawAt }) =>
+  `${formatLongDay(drawAt)} at ${formatTime(drawAt).replace(' ', NO_BREAK_SPACE)}`;
 
 function describeTicket({ serial, result }) {
   if (result === null) return formatSerial(serial);
   const { game, draws } = result;
   const drawText =
     draws.length === 1 ? formatDay(draws[0].drawAt) : formatCount(draws.length, 'draw');
-  return `${formatGameName(game)} · ${drawText} · ends\u00a0${serial.slice(-4)}`;
+  return `${formatGameName(game)} · ${drawText} · ends${NO_BREAK_SPACE}${serial.slice(-4)}`;
 }
 
 /** Returns the text of a list row. */
