@@ -9,7 +9,8 @@ import { useServices } from './useServices';
 export const PENDING_SPEND_KEY = ['pendingSpend'];
 export const RECOVERY_INTERVAL_MS = 5 * SECOND_MS;
 
-const SPEND_RESOURCES = ['wallet', 'tickets', 'instant'];
+// A top-up can pay for a subscription's ticket.
+const SPEND_RESOURCES = ['wallet', 'tickets', 'instant', 'subscriptions'];
 
 export function invalidateSpendResources(queryClient) {
   queryClient.invalidateQueries({

@@ -97,4 +97,6 @@ class SubscriptionTicket(Base):
 
     subscription_id: Mapped[int] = mapped_column(ForeignKey("subscriptions.id"), primary_key=True)
     draw_number: Mapped[int] = mapped_column(primary_key=True)
-    ticket_id: Mapped[int] = mapped_column(ForeignKey("tickets.id"), unique=True)
+    # No foreign key: its check keeps the plan of a small `tickets` table while a draw's batches
+    # fill it, and then scans the table for every row.
+    ticket_id: Mapped[int] = mapped_column(unique=True)

@@ -67,6 +67,10 @@ def list_subscription_tickets(
     player_id: int, subscription_id: int, cursor: int | None, limit: int
 ) -> Page[TicketResult]:
     get_subscription(player_id, subscription_id)
-    statement = select(Ticket).join(SubscriptionTicket).filter_by(subscription_id=subscription_id)
+    statement = (
+        select(Ticket)
+        .join(SubscriptionTicket, SubscriptionTicket.ticket_id == Ticket.id)
+        .filter_by(subscription_id=subscription_id)
+    )
     page = paginate(statement, Ticket.id, cursor, limit)
     return Page(load_ticket_results(page.items), page.next_cursor)

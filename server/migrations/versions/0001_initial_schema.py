@@ -580,6 +580,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("draw_id", "batch_index", name=op.f("pk_settlement_batches")),
     )
     op.create_table(
+        "subscription_tickets",
+        sa.Column("subscription_id", sa.BigInteger(), nullable=False),
+        sa.Column("draw_number", sa.BigInteger(), nullable=False),
+        sa.Column("ticket_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"],
+            ["subscriptions.id"],
+            name=op.f("fk_subscription_tickets_subscription_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "subscription_id", "draw_number", name=op.f("pk_subscription_tickets")
+        ),
+        sa.UniqueConstraint("ticket_id", name=op.f("uq_subscription_tickets_ticket_id")),
+    )
+    op.create_table(
         "tickets",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("serial", sa.Text(), nullable=False),
@@ -747,24 +762,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("in_person AND paid_at IS NULL"),
     )
     op.create_table(
-        "subscription_tickets",
-        sa.Column("subscription_id", sa.BigInteger(), nullable=False),
-        sa.Column("draw_number", sa.BigInteger(), nullable=False),
-        sa.Column("ticket_id", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["subscription_id"],
-            ["subscriptions.id"],
-            name=op.f("fk_subscription_tickets_subscription_id"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["ticket_id"], ["tickets.id"], name=op.f("fk_subscription_tickets_ticket_id")
-        ),
-        sa.PrimaryKeyConstraint(
-            "subscription_id", "draw_number", name=op.f("pk_subscription_tickets")
-        ),
-        sa.UniqueConstraint("ticket_id", name=op.f("uq_subscription_tickets_ticket_id")),
-    )
-    op.create_table(
         "withdrawals",
         sa.Column("transaction_id", sa.BigInteger(), nullable=False),
         sa.Column("bank_account_id", sa.BigInteger(), nullable=False),
@@ -785,7 +782,6 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_withdrawals_bank_account_id"), table_name="withdrawals")
     op.drop_table("withdrawals")
-    op.drop_table("subscription_tickets")
     op.drop_index(
         op.f("ix_prizes_expires_at"),
         table_name="prizes",
@@ -819,6 +815,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_tickets_game_last_draw_number"), table_name="tickets")
     op.drop_table("tickets")
+    op.drop_table("subscription_tickets")
     op.drop_table("settlement_batches")
     op.drop_index(op.f("ix_push_devices_player_id"), table_name="push_devices")
     op.drop_table("push_devices")
