@@ -47,7 +47,7 @@ test('result while loading and after a failure', async ({ page, captureScreen })
 
   await failRequests(page, '/tickets/scan');
   await page.reload();
-  await expect(getHeading(page, 'We couldn’t check this ticket yet')).toBeVisible();
+  await expect(page.getByText('We couldn’t check this ticket yet')).toBeVisible();
   await captureScreen('scan-result-could-not-check');
 });
 
