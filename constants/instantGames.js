@@ -5,7 +5,8 @@ export const MECHANICS = {
     goal: 'Match 3 amounts to win',
     instruction: 'Tap a shell to open it',
     rules: 'Open all nine shells. Find the same amount three times and you win that amount.',
-    fairness: 'The other amounts are filled in at random, so two alike doesn’t mean you came close.',
+    fairness:
+      'The other amounts are filled in at random, so two alike doesn’t mean you came close.',
   },
   scratch: {
     icon: 'gesture-swipe',

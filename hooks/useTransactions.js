@@ -12,7 +12,8 @@ export function useTransactions() {
   return usePagedQuery({
     queryKey: TRANSACTIONS_KEY,
     enabled: useIsSignedIn(),
-    fetchPage: (cursor) => api.GET('/wallet/transactions', { params: { query: { cursor } } }),
+    fetchPage: (cursor) =>
+      api.GET('/wallet/transactions', { params: { query: { cursor, hideUnrevealed: true } } }),
   });
 }
 

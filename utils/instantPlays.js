@@ -24,3 +24,23 @@ export function describeResult({ prizeCents, stakeCents }) {
   if (prizeCents <= stakeCents) return { overline: 'Your result', title: `You got ${prize} back` };
   return { overline: 'Winner', title: `You won ${prize}`, isWin: true };
 }
+
+/** An unrevealed prize is credited and can be spent, so the remainder is clamped. */
+export function concealUnrevealedPrizes(wallet) {
+  const concealedCents = Math.min(wallet.unrevealedPrizeCents, wallet.availableCents);
+  return {
+    ...wallet,
+    balanceCents: wallet.balanceCents - concealedCents,
+    availableCents: wallet.availableCents - concealedCents,
+  };
+}
+
+/** Does the same for the `details` of an `insufficient_funds` refusal. */
+export function concealPrizesInShortfall(details, wallet) {
+  const concealedCents = Math.min(wallet?.unrevealedPrizeCents ?? 0, details.availableCents);
+  return {
+    ...details,
+    availableCents: details.availableCents - concealedCents,
+    shortfallCents: details.shortfallCents + concealedCents,
+  };
+}

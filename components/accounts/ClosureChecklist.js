@@ -24,6 +24,13 @@ const CONDITIONS = [
     openScreen: openTickets,
   },
   {
+    field: 'unfinishedPlayCount',
+    metTitle: 'No unfinished instant games',
+    formatTitle: (count) => formatCount(count, 'unfinished instant game'),
+    advice: 'Finish playing first',
+    openScreen: openTickets,
+  },
+  {
     field: 'pendingTransactionCount',
     metTitle: 'No pending payments',
     formatTitle: (count) => formatCount(count, 'pending payment'),

@@ -16,7 +16,10 @@ export default function InstantGameCard({ game, onPress }) {
   const odds = `${formatInstantOdds(game.odds)} wins a prize`;
 
   return (
-    <Touchable aria-label={[game.name, goal, `Top prize ${topPrize}`, price, odds].join('. ')} onPress={onPress}>
+    <Touchable
+      aria-label={[game.name, goal, `Top prize ${topPrize}`, price, odds].join('. ')}
+      onPress={onPress}
+    >
       <HeroCard gradient={instantGradients[game.mechanic]} style={styles.card}>
         <View style={styles.body}>
           <View style={styles.text}>

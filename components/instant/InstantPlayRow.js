@@ -16,7 +16,8 @@ function describeStatus({ revealedAt, prizeStatus, prizeCents, stakeCents }) {
   if (revealedAt === null) return { label: 'Finish game', tone: 'accent', icon: 'play' };
   if (prizeStatus === null) return { label: 'No prize' };
   if (prizeStatus === 'expired') return { label: 'Prize expired' };
-  if (prizeStatus === 'claim_in_person') return { label: `Claim ${prize}`, tone: 'warning', icon: 'trophy' };
+  if (prizeStatus === 'claim_in_person')
+    return { label: `Claim ${prize}`, tone: 'warning', icon: 'trophy' };
   if (prizeCents <= stakeCents) return { label: `${prize} back`, tone: 'info' };
   return { label: `Won ${prize}`, tone: 'success', icon: 'trophy' };
 }
@@ -33,7 +34,11 @@ export default function InstantPlayRow({ play }) {
       onPress={() => navigation.navigate('InstantPlay', { playId: play.id })}
       style={styles.card}
     >
-      {game ? <GameArtwork game={game} size={ARTWORK_SIZE} /> : <IconTile icon="lightning-bolt" size={ARTWORK_SIZE} />}
+      {game ? (
+        <GameArtwork game={game} size={ARTWORK_SIZE} />
+      ) : (
+        <IconTile icon="lightning-bolt" size={ARTWORK_SIZE} />
+      )}
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text variant="subheading">{play.gameName}</Text>

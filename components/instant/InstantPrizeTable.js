@@ -18,7 +18,11 @@ export default function InstantPrizeTable({ game }) {
       </View>
       {game.prizeTable.map(({ prizeCents, odds }) => (
         <View key={prizeCents} accessible style={styles.row}>
-          <Text variant="label" weight="bold" color={prizeCents === game.topPrizeCents ? 'jackpot' : 'text'}>
+          <Text
+            variant="label"
+            weight="bold"
+            color={prizeCents === game.topPrizeCents ? 'jackpot' : 'text'}
+          >
             {formatCentsCompact(prizeCents)}
             {prizeCents === game.priceCents && (
               <Text variant="caption" color="dim">

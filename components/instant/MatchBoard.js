@@ -64,7 +64,9 @@ function ShellTile({ cell, index, isOpen, isMatched, onOpen }) {
 /** Marks the winning cells only when all three are open: a marked pair would tease a win. */
 export default function MatchBoard({ play, revealedSteps, onReveal }) {
   const { cells } = play.outcome;
-  const isMatchOpen = cells.every((cell, index) => !cell.isWinning || revealedSteps.includes(index));
+  const isMatchOpen = cells.every(
+    (cell, index) => !cell.isWinning || revealedSteps.includes(index),
+  );
 
   return (
     <View style={styles.board}>

@@ -29,11 +29,22 @@ export default function PlayCard({ game, play, reveal }) {
         <Text variant="overline" align="center">
           {overline}
         </Text>
-        <Text variant="amount" align="center" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+        <Text
+          variant="amount"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
           {title}
         </Text>
       </View>
-      <Board game={game} play={play} revealedSteps={reveal.revealedSteps} onReveal={reveal.revealSteps} />
+      <Board
+        game={game}
+        play={play}
+        revealedSteps={reveal.revealedSteps}
+        onReveal={reveal.revealSteps}
+      />
     </HeroCard>
   );
 }

@@ -16,7 +16,9 @@ import PrizeNotice from './PrizeNotice';
 
 function getInstruction({ mechanic }, revealedSteps) {
   const isStarSpin = mechanic === 'wheel' && revealedSteps.length > 0;
-  return isStarSpin ? 'A star! Your next spin is on the star wheel' : MECHANICS[mechanic].instruction;
+  return isStarSpin
+    ? 'A star! Your next spin is on the star wheel'
+    : MECHANICS[mechanic].instruction;
 }
 
 export default function PlayReveal({ game, play }) {
@@ -45,7 +47,9 @@ export default function PlayReveal({ game, play }) {
   return (
     <Screen
       title={game.name}
-      headerRight={<IconButton icon="information-outline" label="Prizes and odds" onPress={openSheet} />}
+      headerRight={
+        <IconButton icon="information-outline" label="Prizes and odds" onPress={openSheet} />
+      }
       footer={footer}
     >
       <PlayCard game={game} play={play} reveal={reveal} />
@@ -61,10 +65,16 @@ export default function PlayReveal({ game, play }) {
           {`${formatCents(play.stakeCents)} a play · ${formatInstantOdds(game.odds)} plays wins a prize`}
         </Text>
         <Text variant="caption" color="dim" align="center">
-          {reveal.isComplete ? `Played ${formatDayAndTime(play.at)}` : 'Your result was set when you paid.'}
+          {reveal.isComplete
+            ? `Played ${formatDayAndTime(play.at)}`
+            : 'Your result was set when you paid.'}
         </Text>
       </View>
-      <GameSheet game={isSheetOpen ? game : null} canPlay={reveal.isComplete} onClose={() => setIsSheetOpen(false)} />
+      <GameSheet
+        game={isSheetOpen ? game : null}
+        canPlay={reveal.isComplete}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </Screen>
   );
 }

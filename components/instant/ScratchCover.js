@@ -50,7 +50,14 @@ export default function ScratchCover({ clearedIndexes, onClear }) {
       >
         <Svg width="100%" height="100%" viewBox={`0 0 ${COVER_SIZE} ${COVER_SIZE}`}>
           <Defs>
-            <Mask id={maskId} maskUnits="userSpaceOnUse" x={0} y={0} width={COVER_SIZE} height={COVER_SIZE}>
+            <Mask
+              id={maskId}
+              maskUnits="userSpaceOnUse"
+              x={0}
+              y={0}
+              width={COVER_SIZE}
+              height={COVER_SIZE}
+            >
               <Rect width={COVER_SIZE} height={COVER_SIZE} fill={colors.white} />
               {scratch.path !== '' && (
                 <Path

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { useConcealedDraws } from '../../hooks/useConcealedDraws';
+import { useUnfinishedPlays } from '../../hooks/useInstantGames';
 import { useTickets } from '../../hooks/useTickets';
+import UnfinishedPlays from '../instant/UnfinishedPlays';
 import { PagedList, SkeletonTickets } from '../ui';
 import TicketListItem from './TicketListItem';
 
@@ -25,6 +27,8 @@ const EMPTY_STATES = {
 export default function TicketList({ status }) {
   const navigation = useNavigation();
   const query = useTickets(status);
+  const unfinishedPlays = useUnfinishedPlays();
+  const hasUnfinishedPlays = status !== 'settled' && unfinishedPlays.length > 0;
   const { listConcealedDraws } = useConcealedDraws();
   const openTicket = useCallback(
     (ticket) => navigation.navigate('TicketDetail', { ticketId: ticket.id }),
@@ -34,6 +38,7 @@ export default function TicketList({ status }) {
   return (
     <PagedList
       query={query}
+      header={hasUnfinishedPlays && <UnfinishedPlays plays={unfinishedPlays} />}
       renderItem={({ item }) => (
         <TicketListItem
           ticket={item}

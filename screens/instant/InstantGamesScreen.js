@@ -7,7 +7,9 @@ import { Button, QueryState, Screen, Skeleton, Text } from '../../components/ui'
 import { useInstantGames, useUnfinishedPlays } from '../../hooks/useInstantGames';
 import { radii } from '../../styles/theme';
 
-const SKELETON = [0, 1, 2].map((index) => <Skeleton key={index} height={186} radius={radii.hero} />);
+const SKELETON = [0, 1, 2].map((index) => (
+  <Skeleton key={index} height={186} radius={radii.hero} />
+));
 
 export default function InstantGamesScreen({ navigation }) {
   const query = useInstantGames();
@@ -26,7 +28,11 @@ export default function InstantGamesScreen({ navigation }) {
             <Text variant="caption" color="dim" align="center">
               Instant games count towards your weekly limit.
             </Text>
-            <Button variant="link" label="Safer play" onPress={() => navigation.navigate('SaferPlay')} />
+            <Button
+              variant="link"
+              label="Safer play"
+              onPress={() => navigation.navigate('SaferPlay')}
+            />
           </>
         )}
       </QueryState>

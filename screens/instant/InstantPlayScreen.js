@@ -1,5 +1,5 @@
 import PlayReveal from '../../components/instant/PlayReveal';
-import { QueryState, Screen, SignInRequired, Skeleton, StateView } from '../../components/ui';
+import { QueryFallback, Screen, SignInRequired, Skeleton, StateView } from '../../components/ui';
 import { useInstantGames, useInstantPlay } from '../../hooks/useInstantGames';
 import { useIsSignedIn } from '../../state/session';
 import { radii } from '../../styles/theme';
@@ -30,13 +30,11 @@ export default function InstantPlayScreen({ navigation, route }) {
             action={{ label: 'My tickets', onPress: () => navigateToTab(navigation, 'Tickets') }}
           />
         ) : (
-          <QueryState
+          <QueryFallback
             query={play ? gamesQuery : playQuery}
             skeleton={<Skeleton height={430} radius={radii.hero} />}
             errorTitle="We couldn't load your game"
-          >
-            {() => null}
-          </QueryState>
+          />
         )}
       </SignInRequired>
     </Screen>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import InstantPlayList from '../../components/instant/InstantPlayList';
 import AppHeader from '../../components/navigation/AppHeader';
 import TicketList from '../../components/tickets/TicketList';
 import { Button, Screen, SectionHeading, SegmentedTabs, SignInRequired } from '../../components/ui';
@@ -11,6 +12,7 @@ const FILTERS = [
   { value: 'all', label: 'All' },
   { value: 'active', label: 'Active' },
   { value: 'settled', label: 'Finished' },
+  { value: 'instant', label: 'Instant' },
 ];
 
 export default function TicketsScreen({ navigation }) {
@@ -52,7 +54,11 @@ export default function TicketsScreen({ navigation }) {
         {heading}
         <SegmentedTabs label="Tickets" options={FILTERS} value={filter} onChange={setFilter} />
       </View>
-      <TicketList key={filter} status={filter === 'all' ? undefined : filter} />
+      {filter === 'instant' ? (
+        <InstantPlayList />
+      ) : (
+        <TicketList key={filter} status={filter === 'all' ? undefined : filter} />
+      )}
     </Screen>
   );
 }

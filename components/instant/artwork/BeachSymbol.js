@@ -12,7 +12,13 @@ const DRAWINGS = {
     <G>
       <Circle r={48} fill={beachColors.goldShade} />
       <Circle r={44} fill={beachColors.gold} />
-      <Circle r={39} {...LINE} stroke={beachColors.goldShade} strokeWidth={1.6} strokeDasharray="0.1 4.44" />
+      <Circle
+        r={39}
+        {...LINE}
+        stroke={beachColors.goldShade}
+        strokeWidth={1.6}
+        strokeDasharray="0.1 4.44"
+      />
       <Path d="M-29-17A33 33 0 0 1-8-32" {...LINE} stroke={beachColors.goldLight} strokeWidth={3} />
     </G>
   ),

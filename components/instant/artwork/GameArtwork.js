@@ -17,7 +17,11 @@ function BeachScene({ size }) {
         <Path d="M1.3 55Q14 46 30 52T64 50 98.8 54A49 49 0 0 1 1.3 55Z" fill={beachColors.sand} />
         <Circle cx={50} cy={48} r={25} fill={beachColors.goldShade} />
         <Circle cx={50} cy={48} r={21.5} fill={beachColors.gold} />
-        <Polygon points={buildStarPoints(14, 6)} transform="translate(50 47)" fill={beachColors.goldLight} />
+        <Polygon
+          points={buildStarPoints(14, 6)}
+          transform="translate(50 47)"
+          fill={beachColors.goldLight}
+        />
         <Path d="M16 76Q34 58 52 64T86 74Q50 86 16 76Z" fill={beachColors.sandShade} />
       </Svg>
       <View style={styles.starfish}>

@@ -11,7 +11,8 @@ const RIPPLES = [96, 106, 196, 206, 284]
 // Quadratic residues scatter the grains without a visible lattice.
 const GRAINS = Array.from(
   { length: 260 },
-  (_, index) => `M${(index * index * 31 + index * 17) % 307} ${(index * index * 7 + index * 101) % 311}h0.1`,
+  (_, index) =>
+    `M${(index * index * 31 + index * 17) % 307} ${(index * index * 7 + index * 101) % 311}h0.1`,
 ).join('');
 const CROSSES = CELL_ORIGINS.map(
   ({ x, y }) => `M${x + CELL_SIZE / 2 - 11} ${y + CELL_SIZE / 2 - 9}l22 22m0-22l-22 22`,
@@ -23,12 +24,30 @@ function Sand() {
   return (
     <G>
       <Rect width={COVER_SIZE} height={COVER_SIZE} fill={beachColors.sand} />
-      <Path d={RIPPLES} {...LINE} stroke={beachColors.sandShade} strokeOpacity={0.55} strokeWidth={2} />
-      <Path d={GRAINS} {...LINE} stroke={beachColors.sandMark} strokeOpacity={0.35} strokeWidth={1.7} />
+      <Path
+        d={RIPPLES}
+        {...LINE}
+        stroke={beachColors.sandShade}
+        strokeOpacity={0.55}
+        strokeWidth={2}
+      />
+      <Path
+        d={GRAINS}
+        {...LINE}
+        stroke={beachColors.sandMark}
+        strokeOpacity={0.35}
+        strokeWidth={1.7}
+      />
       <Path d={SHORELINE} transform="scale(1 1.45)" fill={beachColors.wetSand} />
       <Path d={SHORELINE} transform="scale(1 1.1)" fill={beachColors.foam} />
       <Path d={SHORELINE} transform="scale(1 0.8)" fill={beachColors.shallows} />
-      <Path d={CROSSES} transform="translate(0 2)" {...LINE} stroke={beachColors.goldLight} strokeWidth={7} />
+      <Path
+        d={CROSSES}
+        transform="translate(0 2)"
+        {...LINE}
+        stroke={beachColors.goldLight}
+        strokeWidth={7}
+      />
       <Path d={CROSSES} {...LINE} stroke={beachColors.sandMark} strokeWidth={7} />
     </G>
   );

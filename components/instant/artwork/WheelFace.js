@@ -19,7 +19,13 @@ function getSegmentColor({ prizeCents, isStar }, index, segments) {
 
 function SegmentLabel({ prizeCents, isStar }) {
   if (isStar) {
-    return <Polygon points={buildStarPoints(13, 5.5)} transform="translate(0 -114)" fill={colors.onBright} />;
+    return (
+      <Polygon
+        points={buildStarPoints(13, 5.5)}
+        transform="translate(0 -114)"
+        fill={colors.onBright}
+      />
+    );
   }
   if (prizeCents === 0) return <Circle cy={-114} r={1.8} fill={colors.dim} />;
   const label = formatCentsCompact(prizeCents);

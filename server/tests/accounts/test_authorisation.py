@@ -22,6 +22,7 @@ from tests.factories import (
     create_online_ticket,
     create_player,
 )
+from tests.instant.factories import create_play
 from tests.notifications.factories import create_notification
 from tests.subscriptions.factories import create_subscription
 from tests.wallet.factories import create_bank_account
@@ -34,6 +35,7 @@ PUBLIC_ROUTES = {
     "GET /draws/{draw_id}",
     "GET /games",
     "GET /health",
+    "GET /instant/games",
     "GET /ready",
     "GET /stores",
     "GET /subscription-draws",
@@ -63,6 +65,7 @@ ID_FACTORIES = {
     "bankAccountId": create_bank_account,
     "favourite_id": create_favourite_id,
     "notification_id": lambda player: create_notification(player).id,
+    "play_id": lambda player: create_play(player).id,
     "subscription_id": lambda player: create_subscription(player).id,
     "ticket_id": lambda player: create_online_ticket(player).id,
     "transaction_id": find_transaction_id,
