@@ -1,6 +1,7 @@
 """Hints that tell connected apps what to refetch. Nothing depends on their delivery."""
 
 from collections.abc import Sequence
+from urllib.parse import urlsplit
 
 from socketio import RedisManager
 from sqlalchemy import event
@@ -9,8 +10,12 @@ from sqlalchemy.orm import Session
 from fantail.database import get_session
 from fantail.services import get_services
 
-REDIS_CHANNEL = "fantail-events"
 REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
+
+
+def format_redis_channel(redis_url: str) -> str:
+    # Redis shares channels among its databases, so the name includes the URL's database index.
+    return f"fantail-events{urlsplit(redis_url).path}"
 
 
 def format_player_room(player_id: int) -> str:
@@ -22,7 +27,10 @@ class RedisEventPublisher:
 
     def __init__(self, redis_url: str) -> None:
         self._manager = RedisManager(
-            redis_url, channel=REDIS_CHANNEL, write_only=True, redis_options=REDIS_TIMEOUT_OPTIONS
+            redis_url,
+            channel=format_redis_channel(redis_url),
+            write_only=True,
+            redis_options=REDIS_TIMEOUT_OPTIONS,
         )
 
     def publish(self, resources: Sequence[str], player_id: int | None) -> None:

@@ -6,7 +6,7 @@ from flask import Flask
 from flask_socketio import SocketIO, join_room
 
 from fantail.accounts.sessions import find_session
-from fantail.live_events import REDIS_CHANNEL, format_player_room
+from fantail.live_events import format_player_room, format_redis_channel
 from fantail.settings import Settings
 
 MAX_MESSAGE_BYTES = 4096
@@ -18,7 +18,7 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
         async_mode="gevent",
         manage_session=False,
         message_queue=settings.redis_url,
-        channel=REDIS_CHANNEL,
+        channel=format_redis_channel(settings.redis_url),
         # Long polling needs sticky sessions, which gunicorn's workers do not have.
         transports=["websocket"],
         # No cookie authenticates a socket, so another origin gains nothing by connecting.
