@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../styles/theme';
 import { typography } from '../../styles/typography';
@@ -9,8 +9,6 @@ import { Confetti, HeroCard, Icon, Text } from '../ui';
 const HORIZONTAL_INSET = 72;
 // The mean advance of Saira Bold's digits and separators, in ems.
 const CHARACTER_WIDTH = 0.62;
-// An amount this large spans the card, so the confetti stays above it.
-const WIDE_AMOUNT_CENTS = 100_000;
 
 function Amount({ cents }) {
   const { width } = useWindowDimensions();
@@ -44,13 +42,7 @@ export default function OutcomeHero({
 
   return (
     <HeroCard variant={variant} style={styles.hero}>
-      {hasConfetti && (
-        <View
-          style={[StyleSheet.absoluteFill, amountCents >= WIDE_AMOUNT_CENTS && styles.aboveAmount]}
-        >
-          <Confetti />
-        </View>
-      )}
+      {hasConfetti && <Confetti />}
       <Icon name={icon} size={40} color={iconColor} />
       <Text role="heading" variant={hasAmount ? 'subheading' : 'heading'} align="center">
         {title}
@@ -68,6 +60,5 @@ export default function OutcomeHero({
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.xs, paddingVertical: 20 },
-  aboveAmount: { height: 88 },
   message: { maxWidth: 260 },
 });

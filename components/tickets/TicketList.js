@@ -11,7 +11,7 @@ import TicketListItem from './TicketListItem';
 const EMPTY_STATES = {
   all: {
     title: 'No tickets yet',
-    message: 'Tickets you buy in the app are kept here and checked for you after every draw.',
+    message: 'We keep your tickets here and check them after every draw.',
   },
   active: {
     title: 'No active tickets',
@@ -47,7 +47,7 @@ export default function TicketList({ status }) {
         />
       )}
       skeleton={<SkeletonTickets count={3} />}
-      errorTitle="We couldn't load your tickets"
+      errorTitle="We couldn't load tickets"
       empty={{
         icon: 'ticket-outline',
         ...EMPTY_STATES[status ?? 'all'],

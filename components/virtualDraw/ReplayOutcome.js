@@ -28,7 +28,7 @@ function describeOutcome(ticket, draw) {
       icon: 'minus-circle-outline',
       iconColor: 'muted',
       title: 'No prize in this draw',
-      message: 'A line needs 3 numbers or more to win.',
+      message: 'A prize needs 3 matches.',
     };
   }
   const stakeCents = ticket.costCents / ticket.draws.length;

@@ -46,7 +46,7 @@ test('list states', async ({ page, captureScreen, signInNewPlayer }) => {
 
   await failRequests(page, '/tickets');
   await page.getByRole('tab', { name: 'Finished' }).click();
-  await waitForText(page, "We couldn't load your tickets");
+  await waitForText(page, "We couldn't load tickets");
   await captureScreen('tickets-error');
 });
 

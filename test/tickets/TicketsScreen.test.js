@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildPage } from '../fixtures/page';
 import { buildSettledDraw, buildTicket } from '../fixtures/tickets';
 import { failConnection } from '../support/fakeApi';
@@ -79,13 +79,14 @@ it('opens a listed ticket offline', async () => {
 
   await user.press(row);
 
-  expect(await screen.findByText('4821 0937 5518 2604 7773')).toBeVisible();
+  // Android fades a pushed screen in from opacity 0.
+  await waitFor(() => expect(screen.getByText('4821 0937 5518 2604 7773')).toBeVisible());
 });
 
 it('does not show a failed request as an empty list', async () => {
   await renderScreen('Tickets', { api: { 'GET /tickets': failConnection } });
 
-  expect(await screen.findByText("We couldn't load your tickets")).toBeVisible();
+  expect(await screen.findByText("We couldn't load tickets")).toBeVisible();
 });
 
 it('asks a guest to sign in and requests no tickets', async () => {
