@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPage } from '../fixtures/page';
 import { buildSettledDraw, buildTicket } from '../fixtures/tickets';
 import { failConnection } from '../support/fakeApi';
@@ -79,8 +79,8 @@ it('opens a listed ticket offline', async () => {
 
   await user.press(row);
 
-  // Android fades a pushed screen in from opacity 0.
-  await waitFor(() => expect(screen.getByText('4821 0937 5518 2604 7773')).toBeVisible());
+  // Jest does not run Android's native fade-in, so a pushed screen keeps opacity 0.
+  expect(await screen.findByText('4821 0937 5518 2604 7773')).toBeOnTheScreen();
 });
 
 it('does not show a failed request as an empty list', async () => {

@@ -36,10 +36,10 @@ def test_jackpot_is_shared_by_paper_and_online_lines(client, player, terminal):
     assert scan_ticket(client, paper_ticket)["claimInPersonCents"] == 666_666_66
 
 
-def test_cancelled_ticket_takes_no_share(client, session, clock, player, terminal):
+def test_cancelled_ticket_takes_no_share(client, player, terminal):
     ticket = create_online_ticket(player, [JACKPOT_LINE])
-    create_paper_ticket(terminal, [JACKPOT_LINE]).cancelled_at = clock.time
-    session.commit()
+    serial = create_paper_ticket(terminal, [JACKPOT_LINE]).serial
+    client.post(f"/terminal/tickets/{serial}/cancel", headers=terminal.build_headers())
 
     run_draw(GameCode.MAIN, MAIN_RESULT)
 
