@@ -1,6 +1,6 @@
 """Lines and their validation."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
 from fantail.games.rules import (
@@ -69,10 +69,14 @@ def pack_lines(lines: Sequence[Line]) -> bytes:
 
 
 def unpack_lines(data: bytes) -> list[Line]:
-    lines = []
+    return [Line(tuple(numbers), bonus or None) for numbers, bonus in iterate_packed_lines(data)]
+
+
+def iterate_packed_lines(data: bytes) -> Iterator[tuple[bytes, int]]:
+    """Yield each line's numbers and its bonus or 0, without the cost of building a Line."""
     offset = 0
-    while offset < len(data):
+    length = len(data)
+    while offset < length:
         bonus_offset = offset + 1 + data[offset]
-        lines.append(Line(tuple(data[offset + 1 : bonus_offset]), data[bonus_offset] or None))
+        yield data[offset + 1 : bonus_offset], data[bonus_offset]
         offset = bonus_offset + 1
-    return lines

@@ -1,10 +1,10 @@
 """Comparison of a line with a result. `game` is always a ticket's game, never `bonus`."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from operator import eq
 
 from fantail.games import divisions
-from fantail.games.lines import Line
+from fantail.games.lines import Line, iterate_packed_lines
 from fantail.games.results import DrawResult
 from fantail.games.rules import GAME_RULES, GameCode
 
@@ -18,9 +18,20 @@ def find_prize_division(game: GameCode, line: Line, result: DrawResult) -> int |
     return _DIVISION_FINDERS[game](line.numbers, result)
 
 
-def is_bonus_matched(line: Line, result: DrawResult) -> bool:
+def find_winning_lines(
+    game: GameCode, packed_lines: bytes, result: DrawResult
+) -> Iterator[tuple[int, int, bool]]:
+    """Yield the index, the division and `is_bonus_matched` of each line that wins."""
+    find_division = _DIVISION_FINDERS[game]
+    for line_index, (numbers, bonus) in enumerate(iterate_packed_lines(packed_lines)):
+        division = find_division(numbers, result)
+        if division is not None:
+            yield line_index, division, is_bonus_matched(bonus, result)
+
+
+def is_bonus_matched(bonus: int | None, result: DrawResult) -> bool:
     """A winning `main` line whose bonus matches also wins the same division of `bonus`."""
-    return line.bonus is not None and line.bonus == result.bonus_ball
+    return bonus is not None and bonus == result.bonus_ball
 
 
 def find_matched_indexes(game: GameCode, line: Line, result: DrawResult) -> list[int]:

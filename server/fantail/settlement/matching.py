@@ -4,11 +4,11 @@ from collections.abc import Iterator
 from typing import Any, cast
 
 from psycopg import Connection
-from sqlalchemy import BigInteger, ColumnElement, and_, func, select
+from sqlalchemy import BigInteger, ColumnElement, LargeBinary, and_, func, select, type_coerce
 
 from fantail.database import get_session
 from fantail.draws.models import Draw, format_draw_id
-from fantail.games.matching import find_prize_division, is_bonus_matched
+from fantail.games.matching import find_winning_lines
 from fantail.games.rules import GameCode
 from fantail.settlement.models import SettlementBatch
 from fantail.tickets.models import Ticket
@@ -59,18 +59,15 @@ def _generate_winning_rows(
     game, draw_id, result = draw.game, draw.id, draw.get_result()
     bonus_draw_id = format_draw_id(GameCode.BONUS, draw.number)
     tickets = get_session().execute(
-        select(Ticket.id, Ticket.player_id, Ticket.lines).where(
+        select(Ticket.id, Ticket.player_id, type_coerce(Ticket.lines, LargeBinary)).where(
             build_entry_condition(draw),
             Ticket.id.between(batch.first_ticket_id, batch.last_ticket_id),
         )
     )
-    for ticket_id, player_id, lines in tickets:
+    for ticket_id, player_id, packed_lines in tickets:
         # One batch pays all of a player's prizes, so parallel batches never wait for a wallet.
         paying_index = (player_id or ticket_id) % batch_count
-        for line_index, line in enumerate(lines):
-            division = find_prize_division(game, line, result)
-            if division is None:
-                continue
+        for line_index, division, wins_bonus in find_winning_lines(game, packed_lines, result):
             yield ticket_id, line_index, draw_id, division, player_id, paying_index
-            if is_bonus_matched(line, result):
+            if wins_bonus:
                 yield ticket_id, line_index, bonus_draw_id, division, player_id, paying_index

@@ -167,7 +167,7 @@ def _evaluate_line(
     bonus_draw: Draw | None,
 ) -> LineResult:
     division = matching.find_prize_division(game, line, result)
-    bonus_matched = matching.is_bonus_matched(line, result)
+    bonus_matched = matching.is_bonus_matched(line.bonus, result)
     prize_cents = None if settled_draw is None else _get_dividend_cents(settled_draw, division)
     if prize_cents is not None and bonus_draw is not None and bonus_matched:
         prize_cents += _get_dividend_cents(bonus_draw, division)

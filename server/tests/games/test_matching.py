@@ -63,7 +63,7 @@ def test_bonus_ball_is_not_the_extra_ball():
 
 @pytest.mark.parametrize(("bonus", "expected"), [(7, True), (8, False), (None, False)])
 def test_bonus_match(bonus, expected):
-    assert is_bonus_matched(Line((1, 2, 3, 4, 5, 7), bonus), MAIN_RESULT) is expected
+    assert is_bonus_matched(bonus, MAIN_RESULT) is expected
 
 
 @pytest.mark.parametrize(
