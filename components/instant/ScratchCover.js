@@ -32,7 +32,6 @@ export default function ScratchCover({ clearedIndexes, onClear }) {
   const scalePoint = ({ x, y }) => ({ x: (x * COVER_SIZE) / width, y: (y * COVER_SIZE) / width });
   // With no minimum distance the pan activates before the enclosing ScrollView can.
   const pan = Gesture.Pan()
-    .withTestId('scratch')
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)

@@ -10,14 +10,14 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 
 import { wheelColors } from '../../styles/instant';
-import { colors, radii } from '../../styles/theme';
+import { colors, radii, spacing } from '../../styles/theme';
 import { playHaptic } from '../../utils/haptics';
 import { calculateStopRotation, describeSegment, listSegments } from '../../utils/wheel';
 import { Text, Touchable } from '../ui';
 import SouthernCross from './artwork/SouthernCross';
 import WheelFace from './artwork/WheelFace';
 
-export const SPIN_DURATION_MS = 3200;
+const SPIN_DURATION_MS = 3200;
 
 /** @param {{ phase: 'ready' | 'spinning' | 'stopped' }} props */
 function RotatingWheel({ segments, stopIndex, phase }) {
@@ -106,7 +106,13 @@ export default function WheelBoard({ game, play, revealedSteps, onReveal }) {
 }
 
 const styles = StyleSheet.create({
-  board: { width: '100%', aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
+  board: {
+    width: '100%',
+    aspectRatio: 1,
+    marginTop: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   hub: {
     width: '34%',
     aspectRatio: 1,

@@ -38,6 +38,10 @@ test('instant games that do not load', async ({ page, signInNewPlayer, captureSc
   await page.reload();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen('instant-games-error');
+  await stallRequests(page, '/instant/plays/1');
+  await page.goto('/instant/plays/1');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen('instant-play-loading');
   await page.goto('/instant/plays/999999');
   await expect(page.getByText("We couldn't find this game")).toBeVisible();
   await captureScreen('instant-play-not-found');
