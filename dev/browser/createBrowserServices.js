@@ -5,6 +5,7 @@ import { buildApiUrl } from '../apiUrl';
 import { createBrowserCamera } from './camera';
 import { browserConnectivity } from './connectivity';
 import { browserDisplay } from './display';
+import { applyStoredFontScale } from './fontScale';
 import { browserImageSharing } from './imageSharing';
 import { browserDatePicker } from './datePicker';
 import { browserLocation } from './location';
@@ -15,6 +16,7 @@ import { browserTokenStorage } from './tokenStorage';
 
 /** Returns the stand-ins that the browser preview runs with. */
 export function createBrowserServices() {
+  applyStoredFontScale();
   const apiUrl = buildApiUrl(window.location.hostname);
   const api = createApiClient({ baseUrl: apiUrl });
   return {

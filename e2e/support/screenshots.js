@@ -1,8 +1,10 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { FONT_SCALE, installFontScale, scaleText } from './fontScale';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const DIRECTORY_SUFFIX = FONT_SCALE === 1 ? '' : `-text${Math.round(FONT_SCALE * 100)}`;
 const FAILING_IMPACTS = ['serious', 'critical'];
 
 // The default viewport comes last, so that the test continues at that size.
@@ -41,14 +43,19 @@ async function findSeriousViolations(page) {
 /** Returns a function that writes screenshots/SIZE/NAME.png for each phone and runs axe. */
 export async function createScreenCapture(page) {
   const devtools = await page.context().newCDPSession(page);
+  if (FONT_SCALE !== 1) await installFontScale(page);
 
   return async function captureScreen(name) {
     for (const { width, height, insets } of PHONES) {
       await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize({ width, height });
       await waitForLayout(page);
+      if (FONT_SCALE !== 1) {
+        await scaleText(page);
+        await waitForLayout(page);
+      }
       await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${width}x${height}`, `${name}.png`),
+        path: path.join(OUTPUT_DIRECTORY, `${width}x${height}${DIRECTORY_SUFFIX}`, `${name}.png`),
       });
     }
     expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
