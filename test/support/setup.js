@@ -1,5 +1,7 @@
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+import { NativeModules } from 'react-native';
 import { useServerClock } from '../../state/serverClock';
 import { endSession } from '../../state/session';
 import { useSpending } from '../../state/spending';
@@ -39,6 +41,23 @@ console.warn = (message, ...details) => {
 
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The stack navigator sets state when a transition ends. The stock mock ends it outside `act`.
+NativeModules.NativeAnimatedModule.startAnimatingNode = (_id, _nodeTag, _config, onEnd) => {
+  setTimeout(() => act(() => onEnd({ finished: true })), 0);
+};
+
+// A test that expects an error replaces `console.error` with a spy.
+const consoleErrors = [];
+const printError = console.error;
+console.error = (...details) => {
+  consoleErrors.push(format(...details));
+  printError(...details);
+};
+
+afterEach(() => {
+  expect(consoleErrors.splice(0)).toEqual([]);
+});
 
 beforeEach(() => {
   endSession();
