@@ -32,12 +32,13 @@ export function useLineEditor({ game, lines, withBonus }) {
   const [initialSnapshot] = useState(() => serializeState(state));
 
   const rules = rulesQuery.data;
+  const startedLineCount = state.drafts.filter((draft) => !isDraftBlank(draft)).length;
   const completeDrafts = rules
     ? state.drafts.filter((draft) => isDraftComplete(draft, rules, state.withBonus))
     : [];
   const validationMessage = rules
     ? validateDrafts(state.drafts, rules, state.withBonus)
-    : "This game hasn't loaded yet.";
+    : 'This game hasn’t loaded yet.';
 
   function selectUnfinishedLine() {
     const index = findUnfinishedIndex(state.drafts, rules, state.withBonus);
@@ -53,7 +54,8 @@ export function useLineEditor({ game, lines, withBonus }) {
     dispatch,
     activeDraft: state.drafts[state.activeIndex],
     lines: completeDrafts.map((draft) => convertDraftToLine(draft, state.withBonus)),
-    startedLineCount: state.drafts.filter((draft) => !isDraftBlank(draft)).length,
+    startedLineCount,
+    remainingLineCount: rules ? rules.maxLineCount - startedLineCount : 0,
     // A line that lacks only its Bonus Ball is priced, so that the add-on's cost shows at once.
     pricedLineCount: state.drafts.filter((draft) => rules && isDraftComplete(draft, rules, false))
       .length,
@@ -62,7 +64,8 @@ export function useLineEditor({ game, lines, withBonus }) {
     isDirty: serializeState(state) !== initialSnapshot,
     selectUnfinishedLine,
     setWithBonus: (nextWithBonus) => dispatch({ type: 'setWithBonus', withBonus: nextWithBonus }),
-    appendLines: (addedLines) => dispatch({ type: 'appendLines', lines: addedLines }),
+    addLine: () => dispatch({ type: 'addLine', rules }),
+    appendLines: (addedLines) => dispatch({ type: 'appendLines', lines: addedLines, rules }),
     replaceLines: (nextLines, nextWithBonus) =>
       dispatch({ type: 'replaceLines', lines: nextLines, withBonus: nextWithBonus }),
   };

@@ -51,7 +51,7 @@ export function useQuickPick({ game, rules, drafts, activeDraft, withBonus, disp
       Array.from({ length: lineCount }, () => createDraft()),
       {
         onSuccess: ({ lines }) => {
-          dispatch({ type: 'appendLines', lines });
+          dispatch({ type: 'appendLines', lines, rules });
           onAdded();
         },
       },

@@ -1,6 +1,6 @@
 // Invariants: `drafts` is never empty, and only the active draft can be blank.
 
-import { createDraft, isDraftBlank, MAX_LINE_COUNT, pickNumber } from '../utils/lineDrafts';
+import { createDraft, isDraftBlank, pickNumber } from '../utils/lineDrafts';
 
 export function createLineEditorState({ lines = [], withBonus = false }) {
   const drafts = lines.length > 0 ? lines.map(createDraft) : [createDraft()];
@@ -20,10 +20,10 @@ function activateDraft(state, drafts, activeDraft) {
   return { ...state, drafts: keptDrafts, activeIndex: keptDrafts.indexOf(activeDraft) };
 }
 
-function appendDrafts(state, newDrafts) {
+function appendDrafts(state, newDrafts, { maxLineCount }) {
   const drafts = [...state.drafts.filter((draft) => !isDraftBlank(draft)), ...newDrafts].slice(
     0,
-    MAX_LINE_COUNT,
+    maxLineCount,
   );
   return { ...state, drafts, activeIndex: drafts.length - 1 };
 }
@@ -60,9 +60,9 @@ export function reduceLineEditor(state, action) {
     case 'selectLine':
       return activateDraft(state, state.drafts, state.drafts[action.index]);
     case 'addLine':
-      return appendDrafts(state, [createDraft()]);
+      return appendDrafts(state, [createDraft()], action.rules);
     case 'appendLines':
-      return appendDrafts(state, action.lines.map(createDraft));
+      return appendDrafts(state, action.lines.map(createDraft), action.rules);
     case 'removeLine':
       return removeActiveDraft(state);
     case 'completeDrafts':

@@ -4,8 +4,6 @@
 import { getLineLetter } from './games';
 import { formatCount } from './text';
 
-export const MAX_LINE_COUNT = 20;
-
 export function createDraft({ numbers = [], bonus = null } = {}) {
   return { numbers, bonus };
 }

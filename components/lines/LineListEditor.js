@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useQuickPick } from '../../hooks/useQuickPick';
 import { spacing } from '../../styles/theme';
 import { getLineLetter } from '../../utils/games';
-import { convertDraftToLine, isDraftBlank, MAX_LINE_COUNT } from '../../utils/lineDrafts';
+import { convertDraftToLine, isDraftBlank } from '../../utils/lineDrafts';
 import { LineRow } from '../games';
 import {
   BottomSheet,
@@ -31,7 +31,7 @@ export default function LineListEditor({ editor }) {
       <QueryFallback
         query={editor.rulesQuery}
         skeleton={<SkeletonTickets count={1} />}
-        errorTitle="We couldn't load this game"
+        errorTitle="We couldn’t load this game"
       />
     );
   }
@@ -42,10 +42,10 @@ function EditableLineList({ editor }) {
   const { game, drafts, activeIndex, withBonus, startedLineCount, dispatch } = editor;
   const quickPick = useQuickPick(editor);
   const [openSheet, setOpenSheet] = useState(null);
-  const canAddLine = startedLineCount < MAX_LINE_COUNT;
+  const canAddLine = editor.remainingLineCount > 0;
 
   function addLine() {
-    dispatch({ type: 'addLine' });
+    editor.addLine();
     setOpenSheet('picker');
   }
 

@@ -70,7 +70,6 @@ export default function LinePicker({ editor, hasBonusSwitch = false }) {
       )}
       {withBonus && (
         <>
-          {' '}
           {!hasBonusSwitch && (
             <Text variant="overline" color={gameColors.bonus} align="center">
               Bonus Ball

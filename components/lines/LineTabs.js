@@ -3,11 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/theme';
 import { getLineLetter } from '../../utils/games';
-import { isDraftBlank, isDraftComplete, MAX_LINE_COUNT } from '../../utils/lineDrafts';
+import { isDraftBlank, isDraftComplete } from '../../utils/lineDrafts';
 import { Chip } from '../ui';
 
 export default function LineTabs({ editor, onAddSeveral }) {
-  const { drafts, activeIndex, activeDraft, startedLineCount, rules, withBonus, dispatch } = editor;
+  const { drafts, activeIndex, activeDraft, rules, withBonus, dispatch } = editor;
   const scrollRef = useRef(null);
 
   useEffect(() => {
@@ -43,14 +43,14 @@ export default function LineTabs({ editor, onAddSeveral }) {
           );
         })}
       </View>
-      {startedLineCount < MAX_LINE_COUNT && (
+      {editor.remainingLineCount > 0 && (
         <>
           <Chip
             icon="plus"
             label="Add"
             aria-label="Add line"
             disabled={isDraftBlank(activeDraft)}
-            onPress={() => dispatch({ type: 'addLine' })}
+            onPress={editor.addLine}
           />
           <Chip
             icon="shuffle-variant"

@@ -6,7 +6,7 @@ export default function QuickPickError({ quickPick }) {
   return (
     <Notice
       tone="error"
-      title="Quick pick didn't work"
+      title="Quick pick didn’t work"
       message={getErrorMessage(quickPick.error)}
     />
   );

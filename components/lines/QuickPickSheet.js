@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { MAX_LINE_COUNT } from '../../utils/lineDrafts';
 import { formatCents } from '../../utils/money';
 import { calculateTicketCost } from '../../utils/ticketCost';
 import { formatCount } from '../../utils/text';
@@ -12,10 +11,9 @@ const DEFAULT_LINE_COUNT = 4;
 
 /** Adds several quick-picked lines at once. */
 export default function QuickPickSheet({ visible, editor, quickPick, onClose }) {
-  const { rules, bonusRules, withBonus, startedLineCount } = editor;
+  const { rules, bonusRules, withBonus, remainingLineCount } = editor;
   const [chosenCount, setChosenCount] = useState(DEFAULT_LINE_COUNT);
-  const maxCount = MAX_LINE_COUNT - startedLineCount;
-  const lineCount = Math.min(chosenCount, maxCount);
+  const lineCount = Math.min(chosenCount, remainingLineCount);
   const costCents = calculateTicketCost({ rules, bonusRules, withBonus, lineCount });
 
   return (
@@ -40,7 +38,12 @@ export default function QuickPickSheet({ visible, editor, quickPick, onClose }) 
           title="Lines"
           subtitle={`${formatCents(costCents)} a draw`}
           right={
-            <Stepper label="lines" value={lineCount} max={maxCount} onChange={setChosenCount} />
+            <Stepper
+              label="lines"
+              value={lineCount}
+              max={remainingLineCount}
+              onChange={setChosenCount}
+            />
           }
         />
         {quickPick.hasSpots && <SpotsRow rules={rules} quickPick={quickPick} />}

@@ -11,7 +11,7 @@ export default function UnfinishedLinesNotice({ editor, quickPick, ignoredDraft 
       title={
         unfinishedDrafts.length === 1
           ? editor.validationMessage
-          : `${unfinishedDrafts.length} lines aren't finished.`
+          : `${unfinishedDrafts.length} lines aren’t finished.`
       }
       message={unfinishedDrafts.length === 1 ? undefined : editor.validationMessage}
       action={{

@@ -23,7 +23,6 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLineEditor } from '../../hooks/useLineEditor';
 import { radii, sizes } from '../../styles/theme';
 import { playHaptic } from '../../utils/haptics';
-import { MAX_LINE_COUNT } from '../../utils/lineDrafts';
 import { formatCount } from '../../utils/text';
 import { calculateTicketCost } from '../../utils/ticketCost';
 import { formatDayAndTime } from '../../utils/time';
@@ -60,7 +59,7 @@ function TicketForm({ game, initialSelection, navigation }) {
         <QueryFallback
           query={editor.rulesQuery}
           skeleton={SKELETON}
-          errorTitle="We couldn't load this game"
+          errorTitle="We couldn’t load this game"
         />
       </Screen>
     );
@@ -79,11 +78,11 @@ function TicketForm({ game, initialSelection, navigation }) {
   function loadFavourite(favourite) {
     if (editor.startedLineCount === 0) {
       editor.replaceLines(favourite.lines, favourite.withBonus);
-    } else if (editor.startedLineCount + favourite.lines.length <= MAX_LINE_COUNT) {
+    } else if (favourite.lines.length <= editor.remainingLineCount) {
       editor.appendLines(favourite.lines);
       showToast(`${formatCount(favourite.lines.length, 'line')} added to your ticket`);
     } else {
-      showToast(`That would make more than ${MAX_LINE_COUNT} lines. Remove some first.`, {
+      showToast(`That would make more than ${rules.maxLineCount} lines. Remove some first.`, {
         tone: 'warning',
       });
     }
@@ -119,7 +118,7 @@ function TicketForm({ game, initialSelection, navigation }) {
         />
       }
     >
-      <OfflineNotice message="You can choose numbers now, and buy when you're back online." />
+      <OfflineNotice message="You can choose numbers now, and buy when you’re back online." />
       {rules.salesSuspended && (
         <Notice
           tone="warning"
@@ -169,7 +168,7 @@ function TicketForm({ game, initialSelection, navigation }) {
       <ConfirmDialog
         {...dialogProps}
         title="Discard these numbers?"
-        message="You haven't bought this ticket."
+        message="You haven’t bought this ticket."
         cancelLabel="Keep them"
       />
     </Screen>

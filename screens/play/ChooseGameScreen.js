@@ -12,7 +12,7 @@ export default function ChooseGameScreen({ navigation }) {
       <QueryState
         query={gamesQuery}
         skeleton={<SkeletonTickets count={4} lineCount={1} />}
-        errorTitle="We couldn't load the games"
+        errorTitle="We couldn’t load the games"
       >
         {() =>
           TICKET_GAME_CODES.map((game) => (

@@ -96,7 +96,7 @@ export default function ConfirmScreen({ navigation, route }) {
         </>
       }
     >
-      <OfflineNotice message="Your numbers are kept here until you're back online." />
+      <OfflineNotice message="Your numbers are kept here until you’re back online." />
       {hasDrawClosed && draws.length > 0 && (
         <Notice
           tone="warning"
@@ -108,7 +108,7 @@ export default function ConfirmScreen({ navigation, route }) {
       <OrderCard game={game} lines={lines} withBonus={withBonus} draws={draws} />
       <CostCard {...pricing} costCents={costCents} wallet={wallet} />
       <Text variant="caption" color="dim" align="center">
-        A ticket can’t be changed or refunded once it’s bought. You must be 18 or over and in New
+        A ticket can’t be changed or cancelled once it’s bought. You must be 18 or over and in New
         Zealand.
       </Text>
       <SalesClosedDialog

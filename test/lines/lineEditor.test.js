@@ -27,10 +27,11 @@ async function renderEditor({
   Editor = LineEditor,
   game = 'main',
   quickPick = completeQuickPick,
+  games = buildGamesPage(),
   ...options
 } = {}) {
   const app = await renderComponent(<EditorHost Editor={Editor} game={game} {...options} />, {
-    api: { 'GET /games': buildGamesPage(), [QUICK_PICK_ROUTE]: quickPick },
+    api: { 'GET /games': games, [QUICK_PICK_ROUTE]: quickPick },
   });
   await screen.findByTestId('lines');
 
@@ -126,6 +127,12 @@ describe('lines', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(1);
   });
 
+  it('takes the line limit from the server', async () => {
+    const games = buildGamesPage({ main: { maxLineCount: 2 } });
+    await renderEditor({ games, lines: [LINE, OTHER_LINE] });
+    expect(screen.queryByRole('button', { name: 'Add line' })).toBeNull();
+  });
+
   it('offers no 21st line', async () => {
     await renderEditor({ lines: Array(20).fill(LINE) });
     expect(screen.queryByRole('button', { name: 'Add line' })).toBeNull();
@@ -175,7 +182,7 @@ describe('quick pick', () => {
   it('reports a failed request', async () => {
     const { press } = await renderEditor({ quickPick: failConnection });
     await press('Quick pick');
-    expect(await screen.findByText("Quick pick didn't work")).toBeOnTheScreen();
+    expect(await screen.findByText('Quick pick didn’t work')).toBeOnTheScreen();
   });
 });
 
