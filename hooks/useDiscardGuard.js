@@ -28,7 +28,7 @@ export function useDiscardGuard(hasChanges) {
     visible: blockedAction !== null,
     icon: 'pencil-off-outline',
     title: 'Discard your changes?',
-    message: "What you've entered hasn't been saved.",
+    message: 'What you’ve entered hasn’t been saved.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     destructive: true,

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ToastHost } from '../components/ui';
 import AppEffects from './AppEffects';
 import { linking } from './linking';
@@ -15,6 +16,7 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 /** Passes `containerProps` to the `NavigationContainer`. */
 export default function AppNavigator({ routes = STACK_ROUTES, onReady, ...containerProps }) {
   const [isReady, setIsReady] = useState(false);
+  const animation = useReducedMotion() ? 'fade' : 'default';
 
   function handleReady() {
     setIsReady(true);
@@ -28,7 +30,7 @@ export default function AppNavigator({ routes = STACK_ROUTES, onReady, ...contai
       onReady={handleReady}
       {...containerProps}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {routes.map(({ name, getComponent, options }) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />

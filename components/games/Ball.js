@@ -1,6 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 
 import { colors, gameColors, radii } from '../../styles/theme';
+import { NATURAL_LINE_HEIGHT } from '../../styles/typography';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 
@@ -40,7 +41,7 @@ export default function Ball({
           weight="bold"
           color={textColor}
           allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.4 }}
+          style={{ fontSize, lineHeight: fontSize * NATURAL_LINE_HEIGHT }}
         >
           {number}
         </Text>

@@ -10,7 +10,7 @@ export default function LatestNumbersCard({ draw }) {
   return (
     <Card>
       <SectionHeading
-        title={`${formatWeekday(draw.drawAt)}'s numbers`}
+        title={`${formatWeekday(draw.drawAt)}’s numbers`}
         action={{ label: 'All results', onPress: () => navigation.navigate('Results') }}
       />
       <OfficialNumbers

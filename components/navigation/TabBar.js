@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { applyOpacity, colors, radii, spacing } from '../../styles/theme';
 import Icon from '../ui/Icon';
@@ -13,6 +13,8 @@ const TAB_ICONS = {
   Menu: 'dots-horizontal-circle-outline',
 };
 const RAISED_TAB = 'Scan';
+// The inset of iOS is taller than its home bar. Android's navigation buttons fill theirs.
+const INSET_OVERLAP = Platform.OS === 'ios' ? spacing.sm : 0;
 
 export default function TabBar({ state, navigation, insets }) {
   function selectTab(route, isSelected) {
@@ -23,7 +25,7 @@ export default function TabBar({ state, navigation, insets }) {
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.sm) }]}
     >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;

@@ -14,7 +14,7 @@ export default function SalesClosedDialog({ nextDraw, costCents, onConfirm, onCa
       icon="clock-alert-outline"
       iconColor="warning"
       title="Sales for that draw have closed"
-      message="You haven't been charged. You can play the same numbers in the next draw."
+      message="You haven’t been charged. You can play the same numbers in the next draw."
       actions={[
         { label: 'Buy for the next draw', variant: 'money', onPress: onConfirm },
         { label: 'Not now', onPress: onCancel },

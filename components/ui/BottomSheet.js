@@ -11,9 +11,16 @@ import Text from './Text';
 const SLIDE_DISTANCE = 120;
 
 export default function BottomSheet({ visible, title, onClose, ...panelProps }) {
+  const insets = useSafeAreaInsets();
+
   if (!visible) return null;
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay
+      label={title}
+      // The keyboard covers the home bar, so the padding for it goes under the keyboard.
+      keyboardVerticalOffset={Math.min(spacing.lg - insets.bottom, 0)}
+      onClose={onClose}
+    >
       <SheetPanel title={title} onClose={onClose} {...panelProps} />
     </Overlay>
   );
@@ -39,7 +46,6 @@ function SheetPanel({ title, footer, onClose, children }) {
           <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
         </View>
         <ScrollView
-          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           indicatorStyle="white"

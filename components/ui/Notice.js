@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, radii, spacing, toneColors } from '../../styles/theme';
+import { announceMessage } from '../../utils/accessibility';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -24,11 +26,17 @@ export default function Notice({
   style,
 }) {
   const color = toneColors[tone];
+  const isError = tone === 'error';
+
+  // iOS has no live regions, so an error is announced explicitly.
+  useEffect(() => {
+    if (isError) announceMessage([title, message].filter(Boolean).join('. '));
+  }, [isError, title, message]);
 
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor: applyOpacity(color, 0.12) }, style]}
     >
       <Icon name={icon} size={20} color={color} />

@@ -12,7 +12,7 @@ export default function OfflineNotice({ updatedAt, message, style }) {
     <Notice
       tone="warning"
       icon="wifi-off"
-      title="You're offline"
+      title="You’re offline"
       message={message ?? timestamp}
       style={style}
     />

@@ -5,7 +5,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { colors, spacing } from '../../styles/theme';
+import { colors, sizes, spacing } from '../../styles/theme';
 import Button from './Button';
 import QueryFallback from './QueryFallback';
 import StaleDataNotice from './StaleDataNotice';
@@ -32,7 +32,7 @@ export default function PagedList({
 }) {
   const bottomInset = useBottomInset();
   const isOnline = useIsOnline();
-  const refreshControl = usePullToRefresh(isOnline ? query.refetch : undefined);
+  const refreshControl = usePullToRefresh(query.refetch);
   const data = items ?? query.data ?? [];
   const Separator = useCallback(() => <View style={{ height: gap }} />, [gap]);
   const padding = {
@@ -50,7 +50,6 @@ export default function PagedList({
   if (query.data === undefined || data.length === 0) {
     return (
       <ScrollView
-        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.states, padding]}
@@ -85,7 +84,6 @@ export default function PagedList({
       maintainVisibleContentPosition={POSITION_KEEPING}
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
-      tabIndex={0}
       contentContainerStyle={padding}
       {...listProps}
     />
@@ -97,11 +95,11 @@ function NextPageStatus({ query }) {
     return (
       <ActivityIndicator aria-label="Loading more" color={colors.link} style={styles.footer} />
     );
-  if (!query.hasNextPage || query.isPaused) return null;
+  if (!query.hasNextPage) return null;
   return (
     <Button
       variant="link"
-      label={query.isFetchNextPageError ? "We couldn't load more. Try again" : 'Show more'}
+      label={query.isFetchNextPageError ? 'We couldn’t load more. Try again' : 'Show more'}
       onPress={() => query.fetchNextPage()}
       style={styles.footer}
     />
@@ -111,5 +109,5 @@ function NextPageStatus({ query }) {
 const styles = StyleSheet.create({
   states: { flexGrow: 1, gap: spacing.md },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  footer: { height: 44, marginTop: spacing.sm },
+  footer: { minHeight: sizes.touchTarget, marginTop: spacing.sm },
 });

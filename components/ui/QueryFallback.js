@@ -7,7 +7,7 @@ import StateView from './StateView';
 export default function QueryFallback({
   query,
   skeleton = <SkeletonRows />,
-  errorTitle = "We couldn't load this",
+  errorTitle = 'We couldn’t load this',
 }) {
   const isOnline = useIsOnline();
 
@@ -16,8 +16,8 @@ export default function QueryFallback({
       <StateView
         icon="wifi-off"
         badge="!"
-        title="You're offline"
-        message="This isn't saved on your phone yet. It will load as soon as you're back online."
+        title="You’re offline"
+        message="This isn’t saved on your phone yet. It will load as soon as you’re back online."
       />
     );
   }

@@ -9,7 +9,8 @@ import ActionBar from './ActionBar';
 /**
  * The frame of every screen. `header` replaces the default ScreenHeader, `footer` fills the sticky
  * action bar and `background` is drawn behind everything. With `scroll={false}` the children get
- * the whole body without padding, for a list, camera or map.
+ * the whole body without padding, for a list, camera or map. Keep `onRefresh` defined for the
+ * screen's lifetime: Android remounts the content when it appears or disappears.
  */
 export default function Screen({
   title,
@@ -28,10 +29,16 @@ export default function Screen({
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh);
   const paddingBottom = spacing.lg + (footer ? 0 : bottomInset);
+  // The keyboard covers the home bar, so the action bar's padding for it goes under the keyboard.
+  const keyboardVerticalOffset = footer ? Math.min(spacing.md - bottomInset, 0) : 0;
 
   // Android is edge to edge and does not resize for the keyboard, so both platforms need padding.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardVerticalOffset}
+      style={styles.screen}
+    >
       {background && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.background]}>
           {background}
@@ -41,7 +48,6 @@ export default function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
-          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"
           refreshControl={refreshControl}

@@ -8,14 +8,11 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { colors, radii, spacing } from '../../styles/theme';
+import { createRange } from '../../utils/arrays';
 import Card from './Card';
 import ListCard from './ListCard';
 
 const SKELETON_BALL_COUNT = 6;
-
-function createIndexes(count) {
-  return Array.from({ length: count }, (_, index) => index);
-}
 
 export function Skeleton({ width = '100%', height = 14, radius = 7, style }) {
   return <View style={[styles.block, { width, height, borderRadius: radius }, style]} />;
@@ -46,7 +43,7 @@ export function SkeletonGroup({ style, children }) {
 export function SkeletonRows({ count = 4 }) {
   return (
     <ListCard>
-      {createIndexes(count).map((index) => (
+      {createRange(0, count - 1).map((index) => (
         <View key={index} style={[styles.row, styles.listRow]}>
           <Skeleton width={46} height={46} radius={radii.control} />
           <View style={styles.text}>
@@ -61,13 +58,13 @@ export function SkeletonRows({ count = 4 }) {
 
 /** The shape of cards that hold a heading and lines of balls. */
 export function SkeletonTickets({ count = 3, lineCount = 2 }) {
-  return createIndexes(count).map((cardIndex) => (
+  return createRange(0, count - 1).map((cardIndex) => (
     <Card key={cardIndex}>
       <Skeleton width="35%" height={10} />
       <Skeleton width="60%" height={18} />
-      {createIndexes(lineCount).map((lineIndex) => (
+      {createRange(0, lineCount - 1).map((lineIndex) => (
         <View key={lineIndex} style={styles.row}>
-          {createIndexes(SKELETON_BALL_COUNT).map((ballIndex) => (
+          {createRange(0, SKELETON_BALL_COUNT - 1).map((ballIndex) => (
             <Skeleton key={ballIndex} width={32} height={32} radius={radii.round} />
           ))}
         </View>

@@ -14,7 +14,7 @@ export default function StaleDataNotice({ query }) {
     <Notice
       tone="warning"
       icon="cloud-alert"
-      title="We couldn't refresh this"
+      title="We couldn’t refresh this"
       message={`Last updated ${formatDayAndTime(query.dataUpdatedAt)}`}
       action={{ label: 'Try again', busy: query.isFetching, onPress: () => query.refetch() }}
     />

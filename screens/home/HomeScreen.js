@@ -43,7 +43,7 @@ export default function HomeScreen({ navigation }) {
           <QueryFallback
             query={gamesQuery}
             skeleton={<HomeSkeleton />}
-            errorTitle="We couldn't load the games"
+            errorTitle="We couldn’t load the games"
           />
           {gamesQuery.isError && <ShortcutTiles />}
         </>
