@@ -15,7 +15,7 @@ export default function InstantPlayList() {
       skeleton={<SkeletonRows count={5} />}
       errorTitle="We couldn't load your instant games"
       empty={{
-        icon: 'lightning-bolt-outline',
+        icon: 'flash',
         title: 'No instant games yet',
         message: 'Games you play are kept here, along with any you haven’t finished.',
         action: { label: 'See instant games', onPress: () => navigation.navigate('InstantGames') },

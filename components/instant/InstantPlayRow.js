@@ -37,7 +37,7 @@ export default function InstantPlayRow({ play }) {
       {game ? (
         <GameArtwork game={game} size={ARTWORK_SIZE} />
       ) : (
-        <IconTile icon="lightning-bolt" size={ARTWORK_SIZE} />
+        <IconTile icon="flash" size={ARTWORK_SIZE} />
       )}
       <View style={styles.text}>
         <View style={styles.titleRow}>

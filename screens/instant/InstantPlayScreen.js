@@ -17,13 +17,13 @@ export default function InstantPlayScreen({ navigation, route }) {
   return (
     <Screen title="Instant game">
       <SignInRequired
-        icon="lightning-bolt-outline"
+        icon="flash"
         title="Sign in to see this game"
         message="Its result is kept for you, and you can pick up where you left off."
       >
         {playQuery.error?.status === 404 ? (
           <StateView
-            icon="lightning-bolt-outline"
+            icon="flash"
             badge="?"
             title="We couldn't find this game"
             message="It may belong to another account."
