@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import { CardStyleInterpolators, createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ToastHost } from '../components/ui';
@@ -12,11 +12,16 @@ import { navigationTheme } from './theme';
 const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// The `animation` presets would also turn off or redirect the swipe back on iOS.
+const REDUCED_MOTION_OPTIONS = {
+  ...SCREEN_OPTIONS,
+  cardStyleInterpolator: CardStyleInterpolators.forFadeFromCenter,
+};
 
 /** Passes `containerProps` to the `NavigationContainer`. */
 export default function AppNavigator({ routes = STACK_ROUTES, onReady, ...containerProps }) {
   const [isReady, setIsReady] = useState(false);
-  const animation = useReducedMotion() ? 'fade' : 'default';
+  const screenOptions = useReducedMotion() ? REDUCED_MOTION_OPTIONS : SCREEN_OPTIONS;
 
   function handleReady() {
     setIsReady(true);
@@ -30,7 +35,7 @@ export default function AppNavigator({ routes = STACK_ROUTES, onReady, ...contai
       onReady={handleReady}
       {...containerProps}
     >
-      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {routes.map(({ name, getComponent, options }) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
