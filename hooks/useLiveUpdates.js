@@ -5,6 +5,8 @@ import { SECOND_MS } from '../utils/time';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
+// The server caches public responses for a second, so an earlier refetch can get the old data.
+export const MIN_REFETCH_DELAY_MS = SECOND_MS;
 // A broadcast or a server restart reaches every phone at once, so their refetches are spread.
 export const MAX_REFETCH_DELAY_MS = 4 * SECOND_MS;
 
@@ -20,10 +22,12 @@ export function useLiveUpdates() {
     const timers = new Set();
 
     function invalidateAfterRandomDelay(filters) {
+      const delayMs =
+        MIN_REFETCH_DELAY_MS + Math.random() * (MAX_REFETCH_DELAY_MS - MIN_REFETCH_DELAY_MS);
       const timer = setTimeout(() => {
         timers.delete(timer);
         queryClient.invalidateQueries(filters);
-      }, Math.random() * MAX_REFETCH_DELAY_MS);
+      }, delayMs);
       timers.add(timer);
     }
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Text } from '../../components/ui';
-import { MAX_REFETCH_DELAY_MS } from '../../hooks/useLiveUpdates';
+import { MAX_REFETCH_DELAY_MS, MIN_REFETCH_DELAY_MS } from '../../hooks/useLiveUpdates';
 import { useWallet } from '../../hooks/useWallet';
 import { endSession } from '../../state/session';
 import { buildWallet } from '../fixtures/player';
@@ -44,17 +44,23 @@ it('does not refetch a resource that the event omits', async () => {
   expect(api.getRequests('GET /wallet')).toHaveLength(1);
 });
 
-it('delays the refetch for a broadcast', async () => {
-  const { api, liveEvents } = await renderBalance();
-  jest.spyOn(Math, 'random').mockReturnValueOnce(0.5);
+it.each([
+  [0, MIN_REFETCH_DELAY_MS],
+  [0.5, (MIN_REFETCH_DELAY_MS + MAX_REFETCH_DELAY_MS) / 2],
+])(
+  'with a random value of %d, delays the refetch for a broadcast by %d ms',
+  async (randomValue, expectedDelayMs) => {
+    const { api, liveEvents } = await renderBalance();
+    jest.spyOn(Math, 'random').mockReturnValueOnce(randomValue);
 
-  liveEvents.connection.onRefresh({ resources: ['wallet'], broadcast: true });
+    liveEvents.connection.onRefresh({ resources: ['wallet'], broadcast: true });
 
-  await advanceTime(MAX_REFETCH_DELAY_MS / 2 - 1);
-  expect(api.getRequests('GET /wallet')).toHaveLength(1);
-  await advanceTime(1);
-  expect(api.getRequests('GET /wallet')).toHaveLength(2);
-});
+    await advanceTime(expectedDelayMs - 1);
+    expect(api.getRequests('GET /wallet')).toHaveLength(1);
+    await advanceTime(1);
+    expect(api.getRequests('GET /wallet')).toHaveLength(2);
+  },
+);
 
 it('refetches after the socket reconnects', async () => {
   const { liveEvents } = await renderBalance();
