@@ -8,7 +8,7 @@ import {
 } from './time';
 
 /** "today 6:00 pm", "tomorrow 10:00 am", "Wed 7:30 pm" or, a week or more ahead, "Wed 20 Jan 7:30 pm" */
-export function formatUpcomingTime(time, now) {
+function formatUpcomingTime(time, now) {
   const dayCount = countCalendarDays(now, time);
   const nearDay = ['today', 'tomorrow'][dayCount];
   const day = nearDay ?? (dayCount < 7 ? formatWeekday(time).slice(0, 3) : formatDay(time));

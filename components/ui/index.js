@@ -1,4 +1,3 @@
-export { default as ActionBar } from './ActionBar';
 export { default as Badge } from './Badge';
 export { default as BottomSheet } from './BottomSheet';
 export { default as Button } from './Button';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { API_URL } from './environment';
 
-export const WELLINGTON = { lat: -41.2865, lng: 174.7762 };
+const WELLINGTON = { lat: -41.2865, lng: 174.7762 };
 export const SYDNEY = { lat: -33.8688, lng: 151.2093 };
 
 /** Returns the `location` field of a spend request. */

@@ -15,7 +15,7 @@ export function createFakeStorage() {
   };
 }
 
-export function createFakeTokenStorage(session) {
+function createFakeTokenStorage(session) {
   let storedValue = session ? JSON.stringify(session) : null;
   return {
     read: async () => storedValue,
