@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../styles/theme';
 import { getLineLetter } from '../../utils/games';
 import { isDraftBlank } from '../../utils/lineDrafts';
-import { Button, IconButton } from '../ui';
+import { Button, ButtonRow, IconButton } from '../ui';
 
 const MIN_WIDTH_FOR_ICONS = 360;
 
@@ -20,24 +20,24 @@ export default function LineActions({ editor, quickPick, action, onRemoved }) {
 
   return (
     <View style={styles.row}>
-      <Button
-        compact
-        variant={quickPick.isActiveLineFull ? 'secondary' : 'primary'}
-        icon={hasIcons ? 'shuffle-variant' : undefined}
-        label={quickPick.isActiveLineFull ? 'Pick again' : 'Quick pick'}
-        busy={quickPick.isPending}
-        onPress={quickPick.fillActiveLine}
-        style={styles.button}
-      />
-      {action && (
+      <ButtonRow style={styles.buttons}>
         <Button
           compact
-          variant="secondary"
-          {...action}
-          icon={hasIcons ? action.icon : undefined}
-          style={styles.button}
+          variant={quickPick.isActiveLineFull ? 'secondary' : 'primary'}
+          icon={hasIcons ? 'shuffle-variant' : undefined}
+          label={quickPick.isActiveLineFull ? 'Pick again' : 'Quick pick'}
+          busy={quickPick.isPending}
+          onPress={quickPick.fillActiveLine}
         />
-      )}
+        {action && (
+          <Button
+            compact
+            variant="secondary"
+            {...action}
+            icon={hasIcons ? action.icon : undefined}
+          />
+        )}
+      </ButtonRow>
       <IconButton
         filled
         icon="trash-can-outline"
@@ -52,7 +52,7 @@ export default function LineActions({ editor, quickPick, action, onRemoved }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  buttons: { flex: 1 },
   remove: { borderRadius: radii.control },
 });

@@ -37,7 +37,7 @@ function SheetPanel({ title, footer, onClose, children }) {
   }, [offset]);
 
   return (
-    <View style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}>
+    <View style={[styles.frame, { paddingTop: insets.top + spacing.md }]}>
       <Animated.View style={[styles.sheet, slideStyle]}>
         <View style={styles.header}>
           <Text role="heading" variant="heading" style={styles.title}>

@@ -99,6 +99,29 @@ test('Buy Big Six', async ({ page, captureScreen, signInNewPlayer }) => {
   await captureScreen('confirm');
 });
 
+test('the largest jackpot and ticket', async ({ page, captureScreen, signInNewPlayer }) => {
+  await signInNewPlayer({ balanceCents: 1_234_550 });
+  await stubGames(page, (game) =>
+    game.code === 'bonus'
+      ? { ...game, nextDraw: { ...game.nextDraw, jackpotCents: 5_000_000_000 } }
+      : game,
+  );
+  await page.goto('/');
+  await expect(page.getByText('$50 million')).toBeVisible();
+  await captureScreen('home-largest');
+
+  await getButton(page, 'Play now').click();
+  await quickPickLines(page, 20);
+  for (let count = 1; count < 10; count += 1) await getButton(page, 'More draws').click();
+  await expect(page.getByText('20 lines · 10 draws')).toBeVisible();
+  await getButton(page, 'Pick again').scrollIntoViewIfNeeded();
+  await captureScreen('buy-largest');
+
+  await getButton(page, 'Review ticket').click();
+  await page.getByText('Balance afterwards').scrollIntoViewIfNeeded();
+  await captureScreen('confirm-largest');
+});
+
 const OTHER_GAMES = [
   { game: 'order', pickLine: (page) => pickNumbers(page, [12, 4]) },
   { game: 'keno', pickLine: (page) => pickNumbers(page, [6, 21, 24, 9, 13]) },
