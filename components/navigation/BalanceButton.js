@@ -6,11 +6,15 @@ import { colors, radii, sizes, spacing } from '../../styles/theme';
 import { formatCents } from '../../utils/money';
 import { Icon, Text, Touchable } from '../ui';
 
+// From $1,000 the amount needs the icon's space on a small phone.
+const MAX_CENTS_WITH_ICON = 99_999;
+
 /** Shows the funds available to play. An unknown balance reads "Wallet", never zero. */
 export default function BalanceButton() {
   const navigation = useNavigation();
   const { data: wallet } = useWallet();
   const amount = wallet && formatCents(wallet.availableCents);
+  const hasIcon = !wallet || wallet.availableCents <= MAX_CENTS_WITH_ICON;
 
   return (
     <Touchable
@@ -22,13 +26,12 @@ export default function BalanceButton() {
         variant="label"
         weight="bold"
         numberOfLines={1}
-        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
         style={styles.amount}
       >
         {amount ?? 'Wallet'}
       </Text>
-      <Icon name="plus-circle" size={24} color="money" />
+      {hasIcon && <Icon name="plus-circle" size={24} color="money" style={styles.icon} />}
     </Touchable>
   );
 }
@@ -40,10 +43,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.raised,
   },
+  icon: { marginRight: -spacing.xs },
   amount: { flexShrink: 1 },
 });
