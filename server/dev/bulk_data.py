@@ -37,7 +37,9 @@ _CLONE_FIRST_PLAYER = """
     INSERT INTO players
     SELECT clone.* FROM players AS template, generate_series(2, :player_count) AS clone_id,
          jsonb_populate_record(template, jsonb_build_object(
-             'id', clone_id, 'email', 'player-' || clone_id || '@fantail.test')) AS clone
+             'id', clone_id, 'dob', template.dob - clone_id % 10000, 'name', 'Player ' || clone_id,
+             'mobile', '+6421' || (1000000 + clone_id),
+             'email', 'player-' || clone_id || '@fantail.test')) AS clone
 """
 _INSERT_WALLETS_AND_SESSIONS = """
     WITH new_wallets AS (

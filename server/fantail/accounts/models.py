@@ -35,6 +35,7 @@ class Player(Base):
         # A closed account keeps its email, which a new account may then use.
         Index(None, "email", unique=True, postgresql_where=text("closed_at IS NULL")),
         Index("ix_players_closed_email", "email", postgresql_where=text("closed_at IS NOT NULL")),
+        Index(None, "dob"),
     )
 
     id: Mapped[PrimaryKey]

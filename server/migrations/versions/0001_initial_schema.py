@@ -137,6 +137,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("closed_at IS NOT NULL"),
     )
+    op.create_index(op.f("ix_players_dob"), "players", ["dob"], unique=False)
     op.create_index(
         op.f("ix_players_email"),
         "players",
@@ -877,6 +878,7 @@ def downgrade() -> None:
         table_name="players",
         postgresql_where=sa.text("closed_at IS NULL"),
     )
+    op.drop_index(op.f("ix_players_dob"), table_name="players")
     op.drop_index(
         "ix_players_closed_email",
         table_name="players",
