@@ -16,6 +16,7 @@ import {
   enterStoreCode,
   FAMILY_FAVOURITE,
   LARGEST_FAVOURITE,
+  sellQuotedTicket,
   sellStoreCode,
   SIMULATOR_URL,
 } from './support/favourites';
@@ -23,13 +24,6 @@ import { readQrCode } from './support/qrReader';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getStoreCode = (page) => page.getByRole('img', { name: 'Store code' });
-
-/** Sells the quoted ticket in the simulator, and returns the paper. */
-async function sellQuotedTicket(simulator) {
-  await getButton(simulator, 'Sell ticket').click();
-  await simulator.getByText(/^Sold\./).waitFor();
-  return simulator.getByRole('region', { name: 'Paper ticket' });
-}
 
 test('a named favourite goes from an offline phone to a paper ticket that scans as a winner', async ({
   page,

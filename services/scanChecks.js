@@ -26,9 +26,7 @@ export async function checkScan(api, serial) {
     const result = await fetchScanResult(api, serial);
     updateScan(serial, { result, checkedAt: getServerTime(), failure: null });
   } catch (error) {
-    const failure = { code: error.code, at: getServerTime() };
-    const isUnknown = error.code === 'ticket_not_recognised';
-    updateScan(serial, isUnknown ? { failure, result: null, checkedAt: null } : { failure });
+    updateScan(serial, { failure: { code: error.code, at: getServerTime() } });
   } finally {
     setScanPending(serial, false);
   }

@@ -28,8 +28,9 @@ export function calculateTotalPrizeCents({ dividends }) {
 
 /** Returns one line on a published draw. `isJackpotWon` is false for keno, which has no jackpot. */
 export function summariseDraw(draw) {
-  if (draw.status !== 'settled')
+  if (draw.status !== 'settled') {
     return { text: 'Prizes are being calculated', isJackpotWon: false };
+  }
   if (draw.jackpotCents === null) {
     const winnerCount = countWinners(draw);
     const text = winnerCount === 0 ? 'No winning lines' : formatCount(winnerCount, 'winning line');

@@ -1,4 +1,5 @@
 import { TICKET_GAME_CODES } from '../constants/games';
+import { hasUnclaimedPrize, isSettledWithoutPrize } from './tickets';
 import { MINUTE_MS } from './time';
 
 /** @typedef {import('../state/scanHistory').Scan} Scan */
@@ -13,7 +14,6 @@ import { MINUTE_MS } from './time';
 const UNDECIDED_OUTCOMES = ['not_drawn', 'settling', 'in_progress'];
 const FINAL_OUTCOMES = ['not_winner', 'claimed', 'expired', 'cancelled'];
 const OUTCOMES = ['winner', ...UNDECIDED_OUTCOMES, ...FINAL_OUTCOMES];
-const UNCLAIMED_PRIZE_STATUSES = ['claimable', 'claim_in_person'];
 // The time that publishing and settling a draw are expected to take.
 const REMINDER_DELAY_MS = 30 * MINUTE_MS;
 
@@ -28,12 +28,7 @@ export function isUsableResult(result, serial) {
     TICKET_GAME_CODES.includes(result.game) &&
     result.lines?.length > 0 &&
     result.draws?.length > 0;
-  if (!isWellFormed) return false;
-  if (result.outcome !== 'not_winner') return true;
-  return (
-    result.prizeCents === 0 &&
-    result.draws.every((draw) => draw.status === 'settled' && draw.prizeCents === 0)
-  );
+  return isWellFormed && (result.outcome !== 'not_winner' || isSettledWithoutPrize(result));
 }
 
 /** Returns the ticket's first draw that is not settled. */
@@ -53,8 +48,10 @@ export function isResultDue(result, now) {
  * @returns {ScanStatus}
  */
 export function getScanStatus({ result, failure }) {
-  if (failure?.code === 'ticket_not_recognised') return 'not_recognised';
-  if (result === null) return failure === null ? 'checking' : 'unchecked';
+  if (result === null) {
+    if (failure === null) return 'checking';
+    return failure.code === 'ticket_not_recognised' ? 'not_recognised' : 'unchecked';
+  }
   // "Draw not yet held" from an earlier check is no longer true once the draw's time has passed.
   if (failure !== null && result.outcome === 'not_drawn' && isResultDue(result, failure.at)) {
     return 'unchecked';
@@ -82,7 +79,7 @@ export function sumUnclaimedCents(scans) {
 
 /** Returns the earliest `claimBy` of the prizes that are still to be claimed. */
 export function findClaimDeadline(result) {
-  return result.draws.find((draw) => UNCLAIMED_PRIZE_STATUSES.includes(draw.prizeStatus))?.claimBy;
+  return result.draws.find(hasUnclaimedPrize)?.claimBy;
 }
 
 /** Returns the time for a reminder about the next draw after `now`, or null without such a draw. */

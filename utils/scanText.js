@@ -13,6 +13,7 @@ import { formatCount } from './text';
 import { countCalendarDays, formatDate, formatDay, formatLongDay, formatTime } from './time';
 
 const NO_BREAK_SPACE = '\u00a0';
+const OVERDUE_TITLE = 'Waiting for the result';
 const DEADLINE_WARNING_DAY_COUNT = 30;
 
 const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');
@@ -27,11 +28,17 @@ function describeTicket({ serial, result }) {
   return `${formatGameName(game)} · ${drawText} · ends${NO_BREAK_SPACE}${serial.slice(-4)}`;
 }
 
+function formatStatus(scan) {
+  const status = getScanStatus(scan);
+  const isOverdue = status === 'not_drawn' && isResultDue(scan.result, scan.checkedAt);
+  return isOverdue ? OVERDUE_TITLE : SCAN_STATUSES[status].label;
+}
+
 /** Returns the text of a list row. */
 export function summariseScan(scan) {
   const unclaimedCents = getUnclaimedCents(scan);
   return {
-    title: SCAN_STATUSES[getScanStatus(scan)].label,
+    title: formatStatus(scan),
     subtitle: describeTicket(scan),
     value: unclaimedCents > 0 ? formatCents(unclaimedCents) : undefined,
   };
@@ -75,7 +82,7 @@ function describeFutureDraw(result, now) {
   const [firstDraw] = result.draws;
   if (isResultDue(result, now)) {
     return {
-      title: 'Waiting for the result',
+      title: OVERDUE_TITLE,
       message: `The draw was set for ${formatDrawTime(firstDraw)}. Keep your ticket safe until the official numbers are in.`,
     };
   }

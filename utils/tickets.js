@@ -1,6 +1,31 @@
 import { formatInteger } from './money';
 import { formatDay, formatDayAndTime } from './time';
 
+/** `ticket` is an online ticket, which has a `status`, or a scan result, which has an `outcome`. */
+export function isCancelled(ticket) {
+  return (ticket.outcome ?? ticket.status) === 'cancelled';
+}
+
+/** The only condition under which the app calls a ticket "Not a winner". */
+export function isSettledWithoutPrize({ prizeCents, draws }) {
+  return (
+    prizeCents === 0 && draws.every((draw) => draw.status === 'settled' && draw.prizeCents === 0)
+  );
+}
+
+export function isSettling(draw) {
+  return draw.result !== null && draw.status !== 'settled';
+}
+
+export function hasUnclaimedPrize(draw) {
+  return ['claimable', 'claim_in_person'].includes(draw.prizeStatus);
+}
+
+/** Returns true when `draw` has no result although it is closed or, in a cached copy, overdue. */
+export function isAwaitingResult(draw, now) {
+  return draw.result === null && (draw.status === 'closed' || Date.parse(draw.drawAt) <= now);
+}
+
 /** A cancelled ticket has no line results, even in a draw that has a result. */
 export function hasLineResults(draw) {
   return draw.lines.length > 0;
@@ -16,15 +41,12 @@ export function findPendingDraw(ticket) {
 }
 
 /** Returns the draw to show first: the oldest with an unpaid prize, else the latest drawn. */
-export function findInitialDraw(ticket) {
-  const unpaidDraw = ticket.draws.find((draw) =>
-    ['claimable', 'claim_in_person'].includes(draw.prizeStatus),
-  );
-  return unpaidDraw ?? ticket.draws.filter(hasLineResults).at(-1) ?? ticket.draws[0];
+export function findInitialDraw({ draws }) {
+  return draws.find(hasUnclaimedPrize) ?? draws.findLast(hasLineResults) ?? draws[0];
 }
 
 /** Returns true when the prize is at least the stake, so that no loss is celebrated. */
-export function isPrizeAboveStake(prizeCents, stakeCents) {
+export function shouldCelebratePrize(prizeCents, stakeCents) {
   return prizeCents > 0 && prizeCents >= stakeCents;
 }
 

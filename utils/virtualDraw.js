@@ -26,7 +26,7 @@ export function countMatches({ indexes, extraIndex, bonus }) {
 
 /** Returns the caption for `ball`, which matches `matchedLineCount` of the ticket's lines. */
 export function describeBall(ticket, ball, matchedLineCount) {
-  if (ball.game === 'bonus' && !ticket.withBonus) return "Bonus Ball isn't on this ticket";
+  if (ball.game === 'bonus' && !ticket.withBonus) return 'Bonus Ball isn’t on this ticket';
 
   const hasOneLine = ticket.lines.length === 1;
   const name = { extra: 'Extra', bonus: 'Bonus Ball' }[ball.game];
@@ -34,8 +34,8 @@ export function describeBall(ticket, ball, matchedLineCount) {
     const lines = hasOneLine ? 'your line' : 'your lines';
     return name ? `${name}: not on ${lines}` : `Not on ${lines}`;
   }
-  if (hasOneLine) return name ? `${name}: on your line` : "That's on your line";
+  if (hasOneLine) return name ? `${name}: on your line` : 'That’s on your line';
   return name
     ? `${name}: on ${formatCount(matchedLineCount, 'line')}`
-    : `That's on ${matchedLineCount} of your lines`;
+    : `That’s on ${matchedLineCount} of your lines`;
 }

@@ -21,7 +21,7 @@ export default function NewFavouriteSheet({ visible, onClose }) {
             icon={GAMES[game].icon}
             iconColor={GAMES[game].color}
             title={GAMES[game].name}
-            subtitle={canPrintName(game) ? 'Numbers and a printed name' : 'Numbers only'}
+            subtitle={canPrintName(game) ? 'Numbers and a name' : 'Numbers only'}
             onPress={() => openEditor(game)}
           />
         ))}

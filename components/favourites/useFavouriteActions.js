@@ -1,11 +1,11 @@
-import { showToast } from '../ui';
-import { getErrorMessage } from '../../services/api/errorMessages';
-import { getSelection } from '../../utils/tickets';
 import {
   useDeleteFavourite,
   useRestoreFavourite,
   useSaveFavourite,
 } from '../../hooks/useFavourites';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { getSelection } from '../../utils/tickets';
+import { showToast } from '../ui';
 
 /**
  * Changes that report their outcome in a toast. They await `mutateAsync`, because the callbacks of

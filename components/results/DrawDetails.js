@@ -20,7 +20,7 @@ export default function DrawDetails({ draw }) {
         icon="timer-sand"
         badgeIcon="clock-outline"
         title="No result yet"
-        message={`This draw is at ${formatTime(draw.drawAt)} on ${formatDay(draw.drawAt)}. The numbers show here as soon as they're confirmed.`}
+        message={`This draw is at ${formatTime(draw.drawAt)} on ${formatDay(draw.drawAt)}. The numbers show here as soon as they’re confirmed.`}
       />
     );
   }
@@ -55,7 +55,7 @@ export default function DrawDetails({ draw }) {
           </Card>
           {draw.game === 'bonus' && (
             <Text variant="caption" color="dim" align="center">
-              A Bonus Ball prize is paid on top of the line&apos;s Big Six prize.
+              A Bonus Ball prize is paid on top of the line’s Big Six prize.
             </Text>
           )}
         </>
@@ -63,7 +63,7 @@ export default function DrawDetails({ draw }) {
         <Notice
           icon="calculator-variant"
           title="Prizes are being calculated"
-          message="Each division's prize and winners will show here shortly."
+          message="Each division’s prize and winners will show here shortly."
         />
       )}
     </>

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatCents } from '../../utils/money';
 import { isFinal } from '../../utils/scanStatus';
 import { formatSerial } from '../../utils/serials';
 import { findInitialDraw, getSelection } from '../../utils/tickets';
 import { formatDayAndTime } from '../../utils/time';
+import DividendsRow from '../tickets/DividendsRow';
+import DrawClaimNotices from '../tickets/DrawClaimNotices';
 import DrawResultCard from '../tickets/DrawResultCard';
 import DrawSelector from '../tickets/DrawSelector';
 import { Button, ListCard, ListRow, Notice, Text } from '../ui';
@@ -27,15 +28,7 @@ export default function ScanDetails({ scan, isPending, onRetry }) {
         <StaleResultNotice checkedAt={scan.checkedAt} isPending={isPending} onRetry={onRetry} />
       )}
       <ScanHero scan={scan} />
-      {result.claimInPersonCents > 0 && (
-        <Notice
-          tone="warning"
-          icon="card-account-details-outline"
-          title="Keep this ticket somewhere safe"
-          message={`A store can’t pay ${formatCents(result.claimInPersonCents)}. Bring the ticket and photo ID to our prize office.`}
-          action={{ label: 'How to claim', onPress: () => navigation.navigate('Help') }}
-        />
-      )}
+      <DrawClaimNotices isPaperTicket serial={scan.serial} draws={result.draws} />
       <PrizeBreakdown result={result} />
       <ReminderCard scan={scan} />
       <DrawSelector
@@ -44,11 +37,6 @@ export default function ScanDetails({ scan, isPending, onRetry }) {
         onSelect={({ id }) => setSelectedDrawId(id)}
       />
       <DrawResultCard ticket={result} draw={draw}>
-        {result.game === 'order' && draw.lines.length > 0 && (
-          <Text variant="caption" color="muted" align="center">
-            A number matches only in the position it was drawn.
-          </Text>
-        )}
         <Text variant="caption" color="dim" align="center" selectable>
           {formatSerial(scan.serial)}
         </Text>
@@ -68,15 +56,7 @@ export default function ScanDetails({ scan, isPending, onRetry }) {
           subtitle="Buy these numbers online"
           onPress={() => navigation.navigate('Buy', getSelection(result))}
         />
-        {draw.result !== null && (
-          <ListRow
-            icon="format-list-numbered"
-            iconColor="info"
-            title="Prizes and winners"
-            subtitle={`Every division in draw ${draw.number}`}
-            onPress={() => navigation.navigate('DrawDetail', { drawId: draw.id })}
-          />
-        )}
+        {draw.result !== null && <DividendsRow draw={draw} />}
       </ListCard>
     </>
   );

@@ -6,7 +6,7 @@ import { announceMessage } from '../../utils/accessibility';
 import { formatCents } from '../../utils/money';
 import { getScanStatus, getUnclaimedCents, isFinal } from '../../utils/scanStatus';
 import { describeOutcome } from '../../utils/scanText';
-import { isPrizeAboveStake } from '../../utils/tickets';
+import { shouldCelebratePrize } from '../../utils/tickets';
 import OutcomeHero from '../tickets/OutcomeHero';
 
 function getVariant(scan) {
@@ -32,7 +32,7 @@ export default function ScanHero({ scan }) {
       title={title}
       amountCents={amountCents}
       message={message}
-      hasConfetti={isPrizeAboveStake(getUnclaimedCents(scan), scan.result.costCents)}
+      hasConfetti={shouldCelebratePrize(getUnclaimedCents(scan), scan.result.costCents)}
     />
   );
 }

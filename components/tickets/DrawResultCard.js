@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useServerTime } from '../../hooks/useServerTime';
 import { spacing } from '../../styles/theme';
 import { getDisplayedNumbers } from '../../utils/draws';
-import { formatDrawDate, hasLineResults } from '../../utils/tickets';
-import { formatDay, formatTime } from '../../utils/time';
+import { formatDrawDate, hasLineResults, isAwaitingResult, isCancelled } from '../../utils/tickets';
+import { formatTime } from '../../utils/time';
 import { GameLabel, LineList, OfficialNumbers } from '../games';
 import { Card, Icon, Perforation, Text } from '../ui';
 import LineResultRow from './LineResultRow';
 
-function describeMissingResult(draw, isConcealed) {
+function describeMissingResult({ ticket, draw, isConcealed, now }) {
+  if (isCancelled(ticket)) return { icon: 'cancel', text: 'Not entered in this draw' };
   if (isConcealed) return { icon: 'eye-off-outline', text: 'Hidden until you watch or skip' };
-  if (draw.status === 'closed') return { icon: 'timer-sand', text: 'Waiting for the result' };
-  const text = `To be drawn at ${formatTime(draw.drawAt)} on ${formatDay(draw.drawAt)}`;
-  return { icon: 'clock-outline', text };
+  if (isAwaitingResult(draw, now)) return { icon: 'timer-sand', text: 'Waiting for the result' };
+  return { icon: 'clock-outline', text: `To be drawn at ${formatTime(draw.drawAt)}` };
 }
 
 function StatusLine({ icon, text }) {
@@ -37,8 +38,8 @@ function StatusLine({ icon, text }) {
  */
 export default function DrawResultCard({ ticket, draw, isConcealed = false, children }) {
   const { game, lines, withBonus } = ticket;
-  const showsNumbers = draw.result !== null && !isConcealed;
-  const showsMatches = showsNumbers && hasLineResults(draw);
+  const now = useServerTime();
+  const showsResult = hasLineResults(draw) && !isConcealed;
 
   return (
     <Card>
@@ -48,7 +49,7 @@ export default function DrawResultCard({ ticket, draw, isConcealed = false, chil
           Draw {draw.number} · {formatDrawDate(game, draw)}
         </Text>
       </View>
-      {showsNumbers ? (
+      {showsResult ? (
         <OfficialNumbers
           game={game}
           numbers={getDisplayedNumbers(game, draw.result)}
@@ -56,10 +57,10 @@ export default function DrawResultCard({ ticket, draw, isConcealed = false, chil
           bonusBall={withBonus ? draw.bonusBall : null}
         />
       ) : (
-        <StatusLine {...describeMissingResult(draw, isConcealed)} />
+        <StatusLine {...describeMissingResult({ ticket, draw, isConcealed, now })} />
       )}
       <Perforation />
-      {showsMatches ? (
+      {showsResult ? (
         <View style={styles.lines}>
           {lines.map((line, index) => (
             <LineResultRow key={index} game={game} line={line} index={index} draw={draw} />
@@ -67,6 +68,11 @@ export default function DrawResultCard({ ticket, draw, isConcealed = false, chil
         </View>
       ) : (
         <LineList game={game} lines={lines} />
+      )}
+      {showsResult && game === 'order' && (
+        <Text variant="caption" color="muted" align="center">
+          A number matches only in the position it was drawn.
+        </Text>
       )}
       {children}
     </Card>

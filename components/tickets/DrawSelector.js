@@ -1,19 +1,21 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useServerTime } from '../../hooks/useServerTime';
 import { colors, radii, spacing } from '../../styles/theme';
 import { formatCents } from '../../utils/money';
-import { formatDrawDate, hasLineResults } from '../../utils/tickets';
+import { formatDrawDate, isAwaitingResult, isCancelled, isSettling } from '../../utils/tickets';
 import { Text, Touchable } from '../ui';
 
 // Keeps the edge of the previous draw visible, which shows that the row scrolls.
 const SCROLL_MARGIN = 48;
 
-function describeOutcome(draw, isConcealed) {
+function describeOutcome({ ticket, draw, isConcealed, now }) {
+  if (isCancelled(ticket)) return { text: 'Not entered', color: 'dim' };
   if (isConcealed) return { text: 'Ready to watch', color: 'link' };
+  if (isAwaitingResult(draw, now)) return { text: 'Result to come', color: 'info' };
   if (draw.result === null) return { text: 'Not drawn', color: 'dim' };
-  if (!hasLineResults(draw)) return { text: 'Not entered', color: 'dim' };
-  if (draw.prizeCents === null) return { text: 'Calculating', color: 'info' };
+  if (isSettling(draw)) return { text: 'Calculating', color: 'info' };
   if (draw.prizeCents === 0) return { text: 'No prize', color: 'dim' };
   return { text: formatCents(draw.prizeCents), color: 'money' };
 }
@@ -21,6 +23,7 @@ function describeOutcome(draw, isConcealed) {
 /** A tab for each of `ticket.draws`, with its outcome. A one-draw ticket renders nothing. */
 export default function DrawSelector({ ticket, selectedDraw, concealedDraws = [], onSelect }) {
   const scrollRef = useRef(null);
+  const now = useServerTime();
   if (ticket.draws.length === 1) return null;
 
   function scrollToTab({ nativeEvent }) {
@@ -38,7 +41,8 @@ export default function DrawSelector({ ticket, selectedDraw, concealedDraws = []
         {ticket.draws.map((draw) => {
           const isSelected = draw.id === selectedDraw.id;
           const date = formatDrawDate(ticket.game, draw);
-          const outcome = describeOutcome(draw, concealedDraws.includes(draw));
+          const isConcealed = concealedDraws.includes(draw);
+          const outcome = describeOutcome({ ticket, draw, isConcealed, now });
           return (
             <Touchable
               key={draw.id}

@@ -9,7 +9,7 @@ import { Text } from '../ui';
 // The width of LineRow's letter, so that the caption starts under the first ball.
 const CAPTION_INSET = 18;
 
-/** A line with its matches. A winning line is tinted and captioned with its division and prize. */
+/** A line with its matches. A winning line is outlined and captioned with its division and prize. */
 export default function LineResultRow({ game, line, index, draw }) {
   const lineResult = draw.lines[index];
   const description = describeLineResult(game, line, lineResult);

@@ -9,7 +9,8 @@ import { formatCount } from '../../utils/text';
 import { findInitialDraw, getSelection, hasVirtualDraw } from '../../utils/tickets';
 import { formatDate, formatTime } from '../../utils/time';
 import { Card, KeyValueRow, ListCard, ListRow } from '../ui';
-import ClaimNotice from './ClaimNotice';
+import DividendsRow from './DividendsRow';
+import DrawClaimNotices from './DrawClaimNotices';
 import DrawResultCard from './DrawResultCard';
 import DrawSelector from './DrawSelector';
 import TicketHero from './TicketHero';
@@ -21,6 +22,7 @@ export default function TicketDetails({ ticket }) {
   const [selectedDrawId, setSelectedDrawId] = useState(null);
 
   const concealedDraws = listConcealedDraws(ticket);
+  const revealedDraws = ticket.draws.filter((draw) => !concealedDraws.includes(draw));
   const draw =
     ticket.draws.find(({ id }) => id === selectedDrawId) ??
     concealedDraws[0] ??
@@ -47,11 +49,7 @@ export default function TicketDetails({ ticket }) {
         onWatch={() => watchDraw(isConcealed ? draw : concealedDraws[0])}
         onReveal={revealResults}
       />
-      {ticket.draws
-        .filter((ticketDraw) => !concealedDraws.includes(ticketDraw))
-        .map((ticketDraw) => (
-          <ClaimNotice key={ticketDraw.id} draw={ticketDraw} />
-        ))}
+      <DrawClaimNotices serial={ticket.serial} draws={revealedDraws} />
       <DrawSelector
         ticket={ticket}
         selectedDraw={draw}
@@ -69,15 +67,7 @@ export default function TicketDetails({ ticket }) {
             onPress={() => watchDraw(draw)}
           />
         )}
-        {draw.result !== null && !isConcealed && (
-          <ListRow
-            icon="format-list-numbered"
-            iconColor="info"
-            title="Prizes and winners"
-            subtitle="Every division in this draw"
-            onPress={() => navigation.navigate('DrawDetail', { drawId: draw.id })}
-          />
-        )}
+        {draw.result !== null && !isConcealed && <DividendsRow draw={draw} />}
         <ListRow
           icon="autorenew"
           title="Subscribe"

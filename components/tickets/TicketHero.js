@@ -1,20 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/theme';
-import { formatCents } from '../../utils/money';
 import { formatCount } from '../../utils/text';
-import { findPendingDraw, isPrizeAboveStake } from '../../utils/tickets';
+import {
+  findPendingDraw,
+  isCancelled,
+  isSettledWithoutPrize,
+  isSettling,
+  shouldCelebratePrize,
+} from '../../utils/tickets';
+import { describePayment, SETTLING_OUTCOME } from '../../utils/ticketText';
 import { formatDayAndTime } from '../../utils/time';
 import { Button, Countdown } from '../ui';
 import OutcomeHero from './OutcomeHero';
-
-function describePayment({ prizeCents, paidCents, claimInPersonCents, draws }) {
-  if (claimInPersonCents === prizeCents) return 'Claim your prize in person';
-  if (claimInPersonCents > 0) return `${formatCents(claimInPersonCents)} to claim in person`;
-  if (paidCents === 0) return 'The claim period has ended';
-  if (paidCents < prizeCents) return `${formatCents(paidCents)} paid. The rest has expired`;
-  return draws.some((draw) => draw.claimInPerson) ? 'Paid to you' : 'Paid into your wallet';
-}
 
 function ConcealedHero({ drawCount, onWatch, onReveal }) {
   return (
@@ -39,13 +37,16 @@ function ConcealedHero({ drawCount, onWatch, onReveal }) {
 function PendingHero({ ticket, draw }) {
   const remainingCount = ticket.draws.length - ticket.draws.indexOf(draw);
   const isFirstDraw = remainingCount === ticket.draws.length;
+  const time = formatDayAndTime(draw.drawAt);
+  // Names the draw, because a cached ticket may have won a later one.
+  const progress = `No prize up to draw ${draw.number - 1}.\nNext draw: ${time}`;
 
   return (
     <OutcomeHero
       icon="ticket-confirmation"
       iconColor="money"
-      title={isFirstDraw ? "You're in the draw" : `${formatCount(remainingCount, 'draw')} to go`}
-      message={`${isFirstDraw ? '' : 'No prize so far. Next is '}${formatDayAndTime(draw.drawAt)}`}
+      title={isFirstDraw ? 'You’re in the draw' : `${formatCount(remainingCount, 'draw')} to go`}
+      message={isFirstDraw ? time : progress}
     >
       <Countdown until={draw.drawAt} endedLabel="Result coming soon" variant="title" />
     </OutcomeHero>
@@ -54,14 +55,14 @@ function PendingHero({ ticket, draw }) {
 
 /** The outcome of an online ticket over all its draws. */
 export default function TicketHero({ ticket, concealedDraws, onWatch, onReveal }) {
-  if (ticket.status === 'cancelled') {
+  if (isCancelled(ticket)) {
     return (
       <OutcomeHero
         variant="neutral"
         icon="cancel"
         iconColor="muted"
         title="This ticket was cancelled"
-        message="It isn't in any draw."
+        message="It isn’t in any draw."
       />
     );
   }
@@ -78,34 +79,28 @@ export default function TicketHero({ ticket, concealedDraws, onWatch, onReveal }
         iconColor="jackpot"
         title={ticket.status === 'settled' ? 'This ticket won' : 'Won so far'}
         amountCents={ticket.prizeCents}
-        message={describePayment(ticket)}
-        hasConfetti={isPrizeAboveStake(
+        message={describePayment(ticket.draws)}
+        hasConfetti={shouldCelebratePrize(
           ticket.paidCents + ticket.claimInPersonCents,
           ticket.costCents,
         )}
       />
     );
   }
-  if (ticket.draws.some((draw) => draw.status === 'drawn')) {
+  if (isSettledWithoutPrize(ticket)) {
     return (
       <OutcomeHero
-        icon="calculator-variant"
-        title="Prizes are being calculated"
-        message="Your matches are below. Any prize will show here shortly."
+        variant="neutral"
+        icon="minus-circle-outline"
+        iconColor="muted"
+        title="Not a winner"
+        message="None of these lines won a prize."
       />
     );
   }
   const pendingDraw = findPendingDraw(ticket);
-  if (pendingDraw) return <PendingHero ticket={ticket} draw={pendingDraw} />;
-  return (
-    <OutcomeHero
-      variant="neutral"
-      icon="minus-circle-outline"
-      iconColor="muted"
-      title="Not a winner"
-      message="None of these lines won a prize."
-    />
-  );
+  if (!pendingDraw || ticket.draws.some(isSettling)) return <OutcomeHero {...SETTLING_OUTCOME} />;
+  return <PendingHero ticket={ticket} draw={pendingDraw} />;
 }
 
 const styles = StyleSheet.create({

@@ -47,7 +47,7 @@ export default function TicketList({ status }) {
         />
       )}
       skeleton={<SkeletonTickets count={3} />}
-      errorTitle="We couldn't load tickets"
+      errorTitle="We couldn’t load tickets"
       empty={{
         icon: 'ticket-outline',
         ...EMPTY_STATES[status ?? 'all'],

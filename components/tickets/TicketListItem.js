@@ -5,24 +5,32 @@ import { spacing } from '../../styles/theme';
 import { formatGameName } from '../../utils/games';
 import { formatCents } from '../../utils/money';
 import { formatCount } from '../../utils/text';
-import { findPendingDraw, formatDrawDate, getLineMatch, hasLineResults } from '../../utils/tickets';
+import {
+  findPendingDraw,
+  formatDrawDate,
+  getLineMatch,
+  hasLineResults,
+  isCancelled,
+  isSettledWithoutPrize,
+  isSettling,
+} from '../../utils/tickets';
 import { GameLabel, LineRow } from '../games';
 import { Badge, Card, Icon, Perforation, Text } from '../ui';
 
 const PREVIEW_LINE_COUNT = 2;
 
 function describeStatus(ticket, isConcealed) {
-  if (ticket.status === 'cancelled') return { label: 'Cancelled', tone: 'neutral' };
+  if (isCancelled(ticket)) return { label: 'Cancelled', tone: 'neutral' };
   if (isConcealed) return { label: 'Ready to watch', tone: 'accent', icon: 'play' };
   if (ticket.claimInPersonCents > 0) {
     return { label: 'Claim in person', tone: 'warning', icon: 'trophy' };
   }
-  if (ticket.draws.some((draw) => draw.status === 'drawn')) {
-    return { label: 'Calculating prizes', tone: 'info' };
+  if (ticket.draws.some(isSettling)) return { label: 'Calculating prizes', tone: 'info' };
+  if (isSettledWithoutPrize(ticket)) return { label: 'Not a winner', tone: 'neutral' };
+  if (ticket.status === 'settled' && ticket.prizeCents > 0) {
+    return { label: 'Winner', tone: 'success', icon: 'trophy' };
   }
-  if (ticket.status === 'active') return { label: 'Active', tone: 'info', icon: 'clock-outline' };
-  if (ticket.prizeCents > 0) return { label: 'Winner', tone: 'success', icon: 'trophy' };
-  return { label: 'Not a winner', tone: 'neutral' };
+  return { label: 'Active', tone: 'info', icon: 'clock-outline' };
 }
 
 function describeOrder({ lines, draws, costCents }) {

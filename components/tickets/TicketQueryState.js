@@ -18,14 +18,14 @@ export default function TicketQueryState({ query, children }) {
         <StateView
           icon="ticket-outline"
           badge="?"
-          title="We couldn't find that ticket"
+          title="We couldn’t find that ticket"
           message="It may belong to another account."
           action={{ label: 'See my tickets', onPress: () => navigateToTab(navigation, 'Tickets') }}
         />
       ) : (
         <QueryState
           query={query}
-          errorTitle="We couldn't load this ticket"
+          errorTitle="We couldn’t load this ticket"
           skeleton={
             <>
               <Skeleton height={170} radius={radii.hero} />

@@ -3,25 +3,14 @@ import { useEffect } from 'react';
 import { announceMessage } from '../../utils/accessibility';
 import { playHaptic } from '../../utils/haptics';
 import { formatCents } from '../../utils/money';
-import { isPrizeAboveStake } from '../../utils/tickets';
-import ClaimNotice from '../tickets/ClaimNotice';
+import { shouldCelebratePrize } from '../../utils/tickets';
+import { describePayment, SETTLING_OUTCOME } from '../../utils/ticketText';
+import DrawClaimNotices from '../tickets/DrawClaimNotices';
 import DrawResultCard from '../tickets/DrawResultCard';
 import OutcomeHero from '../tickets/OutcomeHero';
 
-function describePayment({ prizeStatus, claimInPerson }) {
-  if (prizeStatus === 'claim_in_person') return 'Claim your prize in person';
-  if (prizeStatus === 'expired') return 'The claim period has ended';
-  return claimInPerson ? 'Paid to you' : 'Paid into your wallet';
-}
-
 function describeOutcome(ticket, draw) {
-  if (draw.prizeCents === null) {
-    return {
-      icon: 'calculator-variant',
-      title: 'Prizes are being calculated',
-      message: 'Your matches are below. Any prize will show here shortly.',
-    };
-  }
+  if (draw.status !== 'settled') return SETTLING_OUTCOME;
   if (draw.prizeCents === 0) {
     return {
       variant: 'neutral',
@@ -38,8 +27,9 @@ function describeOutcome(ticket, draw) {
     iconColor: 'jackpot',
     title: 'You won',
     amountCents: draw.prizeCents,
-    message: describePayment(draw),
-    hasConfetti: draw.prizeStatus !== 'expired' && isPrizeAboveStake(draw.prizeCents, stakeCents),
+    message: describePayment([draw]),
+    hasConfetti:
+      draw.prizeStatus !== 'expired' && shouldCelebratePrize(draw.prizeCents, stakeCents),
   };
 }
 
@@ -56,7 +46,7 @@ export default function ReplayOutcome({ ticket, draw }) {
   return (
     <>
       <OutcomeHero {...outcome} />
-      <ClaimNotice draw={draw} />
+      <DrawClaimNotices serial={ticket.serial} draws={[draw]} />
       <DrawResultCard ticket={ticket} draw={draw} />
     </>
   );

@@ -40,7 +40,7 @@ test('list states', async ({ page, captureScreen }) => {
 
   await failRequests(page, '/draws');
   await selectTab(page, 'Keno');
-  await waitForText(page, "We couldn't load the results");
+  await waitForText(page, 'We couldn’t load the results');
   await captureScreen('results-error');
 
   await stubResponse(page, '/draws', { items: [], nextCursor: null });
@@ -74,6 +74,6 @@ test('draw states', async ({ page, captureScreen }) => {
   await captureScreen('draw-not-drawn');
 
   await page.goto('/results/main-999999');
-  await waitForText(page, "We couldn't find that draw");
+  await waitForText(page, 'We couldn’t find that draw');
   await captureScreen('draw-not-found');
 });

@@ -46,7 +46,7 @@ test('list states', async ({ page, captureScreen, signInNewPlayer }) => {
 
   await failRequests(page, '/tickets');
   await page.getByRole('tab', { name: 'Finished' }).click();
-  await waitForText(page, "We couldn't load tickets");
+  await waitForText(page, 'We couldn’t load tickets');
   await captureScreen('tickets-error');
 });
 
@@ -58,7 +58,7 @@ test('a Big Six ticket from purchase to prize', async ({
   const player = await signInNewPlayer();
   const ticket = await buyTicket(player, { lines: FAMILY_LINES, withBonus: true });
   await page.goto(`/tickets/${ticket.id}`);
-  await waitForText(page, "You're in the draw");
+  await waitForText(page, 'You’re in the draw');
   await captureScreen('ticket-active');
 
   await runDraw('main', MAIN_OUTCOME);
@@ -167,6 +167,9 @@ test('a $50 million prize', async ({ page, captureScreen, signInNewPlayer }) => 
   await pressButton(page, 'Skip to my result');
   await waitForText(page, 'This ticket won');
   await captureScreen('ticket-jackpot');
+  await pressButton(page, 'How to claim');
+  await waitForText(page, 'Your reference');
+  await captureScreen('ticket-how-to-claim');
   await page.goto('/tickets');
   await waitForText(page, 'Claim in person');
   await captureScreen('tickets-jackpot');
@@ -186,7 +189,7 @@ test('draws and tickets that are not ready', async ({ page, captureScreen, signI
   await captureScreen('virtual-draw-not-drawn');
 
   await page.goto('/tickets/999999');
-  await waitForText(page, "We couldn't find that ticket");
+  await waitForText(page, 'We couldn’t find that ticket');
   await captureScreen('ticket-not-found');
 
   await stallRequests(page, '/tickets/3');

@@ -33,6 +33,13 @@ export async function enterStoreCode(page, storeCode) {
   await page.getByLabel('Store code').press('Enter');
 }
 
+/** Sells the quoted ticket in the simulator, and returns the paper. */
+export async function sellQuotedTicket(simulator) {
+  await simulator.getByRole('button', { name: 'Sell ticket' }).click();
+  await simulator.getByText(/^Sold\./).waitFor();
+  return simulator.getByRole('region', { name: 'Paper ticket' });
+}
+
 /** Sells a Big Six store code for the open draw. */
 export async function sellStoreCode(storeCode) {
   const { id: drawId } = await getNextDraw('main');

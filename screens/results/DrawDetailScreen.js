@@ -24,7 +24,7 @@ export default function DrawDetailScreen({ navigation, route }) {
         <StateView
           icon="calendar-search"
           badge="?"
-          title="We couldn't find that draw"
+          title="We couldn’t find that draw"
           message="Check the draw number, or look through the latest results."
           action={{ label: 'See all results', onPress: () => navigation.popTo('Results') }}
         />
@@ -44,7 +44,7 @@ export default function DrawDetailScreen({ navigation, route }) {
       )}
       <QueryState
         query={query}
-        errorTitle="We couldn't load this draw"
+        errorTitle="We couldn’t load this draw"
         skeleton={
           <>
             <Skeleton height={190} radius={radii.hero} />

@@ -32,7 +32,7 @@ export default function ResultsScreen({ navigation, route }) {
         header={rules?.nextDraw && <NextDrawCard rules={rules} />}
         renderItem={({ item }) => <DrawListItem draw={item} now={now} onPress={openDraw} />}
         skeleton={<SkeletonTickets count={4} lineCount={1} />}
-        errorTitle="We couldn't load the results"
+        errorTitle="We couldn’t load the results"
         empty={{
           icon: GAMES[game].icon,
           badgeIcon: 'clock-outline',

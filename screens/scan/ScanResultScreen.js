@@ -4,12 +4,10 @@ import ScanDetails from '../../components/scan/ScanDetails';
 import ScanFallback from '../../components/scan/ScanFallback';
 import { Button, ButtonRow, Screen } from '../../components/ui';
 import { useScan } from '../../hooks/useScans';
+import { NARROW_WINDOW_WIDTH } from '../../styles/breakpoints';
 import { navigateToTab } from '../../utils/navigation';
 import { getScanStatus } from '../../utils/scanStatus';
 import { getSelection } from '../../utils/tickets';
-
-// Below this width the two buttons fit one row only in their compact form.
-const NARROW_WINDOW_WIDTH = 370;
 
 export default function ScanResultScreen({ navigation, route }) {
   const { serial } = route.params;

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import ScreenHeader from '../../components/navigation/ScreenHeader';
 import CameraUnavailable from '../../components/scan/CameraUnavailable';
 import ScanCamera from '../../components/scan/ScanCamera';
+import ScanControls from '../../components/scan/ScanControls';
 import ScanNotice from '../../components/scan/ScanNotice';
 import SessionPanel, { EmptySessionPanel } from '../../components/scan/SessionPanel';
 import Viewfinder from '../../components/scan/Viewfinder';
-import { Button, IconButton, Screen } from '../../components/ui';
+import { IconButton, Screen } from '../../components/ui';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useScanner } from '../../hooks/useScanner';
@@ -68,37 +69,15 @@ export default function ScanScreen({ navigation }) {
         {cameraStatus in recoveryActions && (
           <CameraUnavailable reason={cameraStatus} onAction={recoveryActions[cameraStatus]} />
         )}
-        <View style={[styles.controls, !hasPanel && styles.aboveTabBar]}>
-          {hasCamera && (
-            <Button
-              compact
-              role="switch"
-              aria-checked={isTorchOn}
-              variant={isTorchOn ? 'jackpot' : 'secondary'}
-              icon="flashlight"
-              label="Torch"
-              onPress={() => setIsTorchOn(!isTorchOn)}
-              style={styles.control}
-            />
-          )}
-          <Button
-            compact
-            variant="secondary"
-            icon="image"
-            label="Photo"
-            busy={scanner.isReadingPhoto}
-            onPress={choosePhoto}
-            style={styles.control}
-          />
-          <Button
-            compact
-            variant="secondary"
-            icon="keyboard"
-            label="Type it in"
-            onPress={() => navigation.navigate('EnterSerial')}
-            style={styles.control}
-          />
-        </View>
+        <ScanControls
+          hasCamera={hasCamera}
+          isTorchOn={isTorchOn}
+          isReadingPhoto={scanner.isReadingPhoto}
+          onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+          onChoosePhoto={choosePhoto}
+          onEnterSerial={() => navigation.navigate('EnterSerial')}
+          style={!hasPanel && styles.aboveTabBar}
+        />
         {scanner.noticeKey && (
           <ScanNotice noticeKey={scanner.noticeKey} onDismiss={scanner.dismissNotice} />
         )}
@@ -121,15 +100,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   fade: { position: 'absolute', top: 0, left: 0, right: 0, height: spacing.xl },
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
-  },
   // Clears the raised Scan button.
   aboveTabBar: { paddingBottom: spacing.xxl },
-  control: { gap: 6, paddingHorizontal: 10 },
 });

@@ -15,7 +15,7 @@ export default function TicketDetailScreen({ navigation, route }) {
         label="Save as favourite"
         onPress={() => navigation.navigate('EditFavourite', getSelection(ticket))}
       />
-      <Button label="Play again" onPress={() => navigation.push('Buy', getSelection(ticket))} />
+      <Button label="Play again" onPress={() => navigation.navigate('Buy', getSelection(ticket))} />
     </ButtonRow>
   );
 

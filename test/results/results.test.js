@@ -131,7 +131,7 @@ describe('Draw detail', () => {
   it('says that an unknown draw was not found', async () => {
     await renderAsGuest('DrawDetail', params, { 'GET /draws/{id}': refuseWith(404, 'not_found') });
 
-    expect(await screen.findByText("We couldn't find that draw")).toBeVisible();
+    expect(await screen.findByText('We couldn’t find that draw')).toBeVisible();
   });
 });
 

@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { endSession } from '../../state/session';
 import { DAY_MS } from '../../utils/time';
-import { buildScan, buildScanResult, buildSerial, buildWinningDraw } from '../fixtures/scans';
+import {
+  buildOverdueResult,
+  buildScan,
+  buildScanResult,
+  buildSerial,
+  buildWinningDraw,
+} from '../fixtures/scans';
 import { failConnection } from '../support/fakeApi';
 import { renderScreen } from '../support/render';
 import { answerWith, createStorageWith, SCAN_ROUTE } from './support';
@@ -51,6 +57,12 @@ it('counts down the days to a near deadline', async () => {
   await renderHistory([buildWinner(1, new Date(Date.now() + 10 * DAY_MS).toISOString())]);
 
   expect(await screen.findByText(/^Claim by .* · \d+ days left$/)).toBeOnTheScreen();
+});
+
+it('lists an overdue draw as waiting for its result', async () => {
+  await renderHistory([buildScan(buildOverdueResult(), { checkedAt: Date.now() })]);
+
+  expect(await screen.findByRole('button', { name: /Waiting for the result/ })).toBeOnTheScreen();
 });
 
 it('shows the stored results offline', async () => {

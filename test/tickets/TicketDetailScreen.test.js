@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
   buildLineResult,
+  buildLosingDraw,
   buildSettledDraw,
   buildTicket,
   buildTicketDraw,
 } from '../fixtures/tickets';
 import { refuseWith } from '../support/fakeApi';
 import { renderScreen } from '../support/render';
-import { buildLosingDraw, buildUnsettledDraw, TICKET_ROUTE } from './support';
+import { buildUnsettledDraw, TICKET_ROUTE } from './support';
 
 const IN_PERSON_PRIZE = {
   prizeCents: 2_000_000,
@@ -94,6 +95,19 @@ it('gives the amount and deadline of a prize to claim in person', async () => {
   expect(screen.getByText(/by 9 Jan 2099/)).toBeVisible();
 });
 
+it('does not call a ticket a loser when a draw has an unknown status', async () => {
+  await renderRevealedTicket({ draws: [buildLosingDraw({ status: 'under_review' })] });
+
+  expect(screen.getByRole('heading', { name: 'Prizes are being calculated' })).toBeVisible();
+});
+
+it('says that a draw whose time has passed is waiting for its result', async () => {
+  const draw = buildTicketDraw({ drawAt: '2020-01-04T07:00:00Z' });
+  await renderTicket(buildTicket({ draws: [draw] }));
+
+  expect(await screen.findByText('Waiting for the result')).toBeVisible();
+});
+
 it.each([
   ['paid', 'Paid to you'],
   ['expired', 'The claim period has ended'],
@@ -140,5 +154,5 @@ it.each([
 it("says that another account's ticket was not found", async () => {
   await renderTicket(refuseWith(404, 'not_found'));
 
-  expect(await screen.findByText("We couldn't find that ticket")).toBeVisible();
+  expect(await screen.findByText('We couldn’t find that ticket')).toBeVisible();
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage } from '../fixtures/page';
-import { buildSettledDraw, buildTicket } from '../fixtures/tickets';
+import { buildLosingDraw, buildSettledDraw, buildTicket } from '../fixtures/tickets';
 import { failConnection } from '../support/fakeApi';
 import { renderScreen } from '../support/render';
-import { buildLosingDraw, TICKET_ROUTE } from './support';
+import { TICKET_ROUTE } from './support';
 
 function renderTickets(tickets, options) {
   return renderScreen('Tickets', { api: { 'GET /tickets': buildPage(tickets) }, ...options });
@@ -32,6 +32,14 @@ it('shows the prize of a game without a virtual draw at once', async () => {
   await renderTickets([buildTicket({ game: 'keno', draws: [buildSettledDraw()] })]);
 
   expect(await screen.findByText('Won $2.80')).toBeVisible();
+});
+
+it('does not call a ticket with an unknown status a loser', async () => {
+  await renderTickets([buildTicket({ game: 'keno', status: 'under_review' })]);
+
+  await screen.findByRole('button', { name: /^Keno/ });
+
+  expect(screen.queryByText('Not a winner')).toBeNull();
 });
 
 it('shows a Big Six result that is more than 30 days old', async () => {
@@ -86,7 +94,7 @@ it('opens a listed ticket offline', async () => {
 it('does not show a failed request as an empty list', async () => {
   await renderScreen('Tickets', { api: { 'GET /tickets': failConnection } });
 
-  expect(await screen.findByText("We couldn't load tickets")).toBeVisible();
+  expect(await screen.findByText('We couldn’t load tickets')).toBeVisible();
 });
 
 it('asks a guest to sign in and requests no tickets', async () => {

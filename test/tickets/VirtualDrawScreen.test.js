@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BALL_INTERVAL_MS } from '../../hooks/useBallSequence';
-import { buildSettledDraw, buildTicket } from '../fixtures/tickets';
+import { buildLosingDraw, buildSettledDraw, buildTicket } from '../fixtures/tickets';
 import { renderStack } from '../support/render';
-import { buildLosingDraw, buildUnsettledDraw, TICKET_ROUTE } from './support';
+import { buildUnsettledDraw, TICKET_ROUTE } from './support';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

@@ -2,16 +2,6 @@ import { buildLineResult, buildSettledDraw } from '../fixtures/tickets';
 
 export const TICKET_ROUTE = 'GET /tickets/{id}';
 
-export function buildLosingDraw(overrides) {
-  return buildSettledDraw({
-    lines: [buildLineResult()],
-    prizeCents: 0,
-    prizeStatus: null,
-    claimBy: null,
-    ...overrides,
-  });
-}
-
 export function buildUnsettledDraw() {
   return buildSettledDraw({
     status: 'drawn',
