@@ -2,9 +2,11 @@ import TicketDetails from '../../components/tickets/TicketDetails';
 import TicketQueryState from '../../components/tickets/TicketQueryState';
 import { Button, ButtonRow, Screen } from '../../components/ui';
 import { useTicket } from '../../hooks/useTickets';
+import { useIsSignedIn } from '../../state/session';
 import { getSelection } from '../../utils/tickets';
 
 export default function TicketDetailScreen({ navigation, route }) {
+  const isSignedIn = useIsSignedIn();
   const query = useTicket(route.params.ticketId);
   const ticket = query.data;
 
@@ -20,7 +22,7 @@ export default function TicketDetailScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title="Your ticket" footer={footer} onRefresh={ticket && query.refetch}>
+    <Screen title="Your ticket" footer={footer} onRefresh={isSignedIn ? query.refetch : undefined}>
       <TicketQueryState query={query}>{(data) => <TicketDetails ticket={data} />}</TicketQueryState>
     </Screen>
   );

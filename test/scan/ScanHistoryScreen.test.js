@@ -106,7 +106,7 @@ it('still follows live events after a sign-out', async () => {
 });
 
 it('does not list an unrecognised ticket as having nothing to claim', async () => {
-  await renderHistory([buildScan(buildScanResult('winner'))], { handler: answerWith() });
+  await renderHistory([buildScan(null)], { handler: answerWith() });
 
   expect(await screen.findByText('Check these numbers')).toBeOnTheScreen();
   expect(screen.queryByText('Nothing to claim')).toBeNull();
