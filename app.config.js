@@ -4,6 +4,11 @@ function validateReleaseSettings(environment) {
   if (!/^https:\/\/\S*[^/\s]$/.test(environment.EXPO_PUBLIC_API_URL ?? '')) {
     throw new Error('A release needs EXPO_PUBLIC_API_URL: an https URL with no trailing slash.');
   }
+  if (!/^[^\s@]+@[^\s@]+$/.test(environment.EXPO_PUBLIC_SUPPORT_EMAIL ?? '')) {
+    throw new Error(
+      'A release needs EXPO_PUBLIC_SUPPORT_EMAIL: the address that players write to.',
+    );
+  }
 }
 
 module.exports = ({ config }) => {

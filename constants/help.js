@@ -1,7 +1,7 @@
-/** The operator's support address. Help omits its contact row without one. */
+/** app.config.js requires it for a release, and dev/.env.development sets it for development. */
 export const SUPPORT_EMAIL = process.env.EXPO_PUBLIC_SUPPORT_EMAIL;
 
-/** A question's `link` names a stack route. */
+/** A question's `link` has a stack `route` to open, or the `emailSubject` of a message to support. */
 export const HELP_TOPICS = [
   {
     title: 'Playing',
@@ -20,8 +20,14 @@ export const HELP_TOPICS = [
       {
         question: 'How do I get my prize?',
         answer:
-          'Smaller prizes on online tickets go into your wallet soon after the draw. For a paper ticket, take the ticket itself to any store. A larger prize is marked “Claim in person”: contact us for a time at our prize office, and bring photo ID and the ticket.',
+          'Smaller prizes on online tickets go into your wallet soon after the draw. For a paper ticket, take the ticket itself to any store.',
         link: { label: 'Find a store', route: 'Stores' },
+      },
+      {
+        question: 'How do I claim a prize in person?',
+        answer:
+          'A larger prize is marked “Claim in person”. Email us before its last day, and we’ll give you a time and the address of our prize office. Bring photo ID and the ticket or its number.',
+        link: { label: 'Arrange a claim', emailSubject: 'Claiming a prize' },
       },
     ],
   },

@@ -4,10 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../styles/theme';
 import { Button, Icon, Text, Touchable } from '../ui';
+import { emailSupport } from './contactLinks';
 
 export default function HelpQuestion({ question, answer, link }) {
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
+
+  function openLink() {
+    if (link.route) navigation.navigate(link.route);
+    else emailSupport(link.emailSubject);
+  }
 
   return (
     <View>
@@ -28,13 +34,7 @@ export default function HelpQuestion({ question, answer, link }) {
       {isExpanded && (
         <View style={[styles.answer, !link && styles.answerWithoutLink]}>
           <Text color="muted">{answer}</Text>
-          {link && (
-            <Button
-              variant="link"
-              label={link.label}
-              onPress={() => navigation.navigate(link.route)}
-            />
-          )}
+          {link && <Button variant="link" label={link.label} onPress={openLink} />}
         </View>
       )}
     </View>

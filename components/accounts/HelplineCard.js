@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { HELPLINE } from '../../constants/saferPlay';
 import { gameColors, spacing } from '../../styles/theme';
 import { Button, ButtonRow, HeroCard, IconTile, Text } from '../ui';
-import { openContactLink } from './openContactLink';
+import { openPhoneLink } from './contactLinks';
 
 export default function HelplineCard() {
   const { phoneNumber, textNumber } = HELPLINE;
@@ -28,14 +28,14 @@ export default function HelplineCard() {
           icon="phone"
           label={phoneNumber}
           aria-label={`Call ${phoneNumber}`}
-          onPress={() => openContactLink('tel', phoneNumber)}
+          onPress={() => openPhoneLink('tel', phoneNumber)}
         />
         <Button
           compact
           variant="translucent"
           icon="message-text"
           label={`Text ${textNumber}`}
-          onPress={() => openContactLink('sms', textNumber)}
+          onPress={() => openPhoneLink('sms', textNumber)}
         />
       </ButtonRow>
     </HeroCard>

@@ -48,7 +48,7 @@ export const PRIVACY_POLICY = {
     {
       heading: 'Your choices',
       paragraphs: [
-        'You can see and correct your details in your profile, and turn permissions off in your phone’s settings.',
+        'You can see and correct your details in your profile, and turn permissions off in your phone’s settings. To ask for a copy of your information, or to correct a detail that is tied to your ID, email us from Help.',
         'After you close your account, we keep your details, your payment and play records and any self-exclusion, so that past payments can be accounted for and an exclusion still holds.',
       ],
     },

@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { emailSupport } from '../../components/accounts/contactLinks';
 import HelplineCard from '../../components/accounts/HelplineCard';
 import HelpQuestion from '../../components/accounts/HelpQuestion';
-import { openContactLink } from '../../components/accounts/openContactLink';
 import { ListCard, ListRow, Screen, SectionHeading } from '../../components/ui';
 import { HELP_TOPICS, SUPPORT_EMAIL } from '../../constants/help';
 import { spacing } from '../../styles/theme';
@@ -22,16 +22,14 @@ export default function HelpScreen() {
         </Fragment>
       ))}
       <SectionHeading variant="overline" title="Talk to someone" style={styles.heading} />
-      {Boolean(SUPPORT_EMAIL) && (
-        <ListCard>
-          <ListRow
-            icon="email-outline"
-            title="Email Fantail"
-            subtitle={SUPPORT_EMAIL}
-            onPress={() => openContactLink('mailto', SUPPORT_EMAIL)}
-          />
-        </ListCard>
-      )}
+      <ListCard>
+        <ListRow
+          icon="email-outline"
+          title="Email Fantail"
+          subtitle={SUPPORT_EMAIL}
+          onPress={() => emailSupport('Help with Fantail')}
+        />
+      </ListCard>
       <HelplineCard />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { HELP_TOPICS } from '../../constants/help';
 import { STACK_ROUTES } from '../../navigation/routes';
 import { renderScreen } from '../support/render';
@@ -11,6 +12,16 @@ it('shows an answer when its question is pressed', async () => {
   await pressButton(user, 'My top-up hasn’t appeared');
 
   expect(screen.getByText(/still with your bank/)).toBeOnTheScreen();
+});
+
+it('opens an email to support to arrange a claim', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { user } = await renderScreen('Help', { isSignedIn: false });
+  await pressButton(user, 'How do I claim a prize in person?');
+
+  await pressButton(user, 'Arrange a claim');
+
+  expect(openURL).toHaveBeenCalledWith('mailto:support@fantail.test?subject=Claiming%20a%20prize');
 });
 
 it('links only to routes that exist', () => {

@@ -4,6 +4,7 @@ import { expo as config } from '../../app.json';
 const RELEASE_SETTINGS = {
   NODE_ENV: 'production',
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
   GOOGLE_MAPS_API_KEY: 'maps-key',
 };
 
@@ -22,6 +23,12 @@ it.each([undefined, 'http://api.example.com', 'https://api.example.com/'])(
     );
   },
 );
+
+it.each([undefined, '', 'support'])('refuses a release whose support email is "%s"', (email) => {
+  expect(() => buildReleaseConfig({ EXPO_PUBLIC_SUPPORT_EMAIL: email })).toThrow(
+    'EXPO_PUBLIC_SUPPORT_EMAIL',
+  );
+});
 
 it('turns the map off in a release without a Maps key', () => {
   expect(buildReleaseConfig({ GOOGLE_MAPS_API_KEY: '' }).extra.hasGoogleMapsKey).toBe(false);

@@ -39,6 +39,8 @@ console.warn = (message, ...details) => {
   if (!String(message).startsWith('InteractionManager has been')) printWarning(message, ...details);
 };
 
+process.env.EXPO_PUBLIC_SUPPORT_EMAIL = 'support@fantail.test';
+
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
