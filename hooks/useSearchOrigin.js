@@ -17,7 +17,12 @@ async function findOrigin(location) {
  */
 export function useSearchOrigin() {
   const { location } = useServices();
-  const query = useQuery({ queryKey: ['searchOrigin'], queryFn: () => findOrigin(location) });
+  const query = useQuery({
+    queryKey: ['searchOrigin'],
+    queryFn: () => findOrigin(location),
+    // The player may be returning from the system settings, where they have allowed location.
+    refetchOnWindowFocus: ({ state }) => (state.data?.origin ? true : 'always'),
+  });
   const origin = query.data?.origin ?? null;
   const status = query.isFetching && !origin ? 'locating' : (query.data?.status ?? 'noFix');
 

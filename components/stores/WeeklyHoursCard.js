@@ -2,17 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/theme';
 import { listWeeklyHours } from '../../utils/storeHours';
-import { Badge, ListCard, Text } from '../ui';
+import { ListCard, Text } from '../ui';
 
 export default function WeeklyHoursCard({ store, nowMs }) {
   return (
     <ListCard>
       {listWeeklyHours(store, nowMs).map(({ dayName, isToday, periods }) => {
-        const textProps = isToday ? { weight: 'semibold' } : { color: 'muted' };
+        const textProps = isToday ? { weight: 'semibold', color: 'link' } : { color: 'muted' };
         return (
           <View key={dayName} accessible style={styles.row}>
-            <Text {...textProps}>{dayName}</Text>
-            {isToday && <Badge label="Today" tone="accent" />}
+            <Text {...textProps}>{isToday ? 'Today' : dayName}</Text>
             <Text {...textProps} align="right" style={styles.hours}>
               {periods.join('\n') || 'Closed'}
             </Text>

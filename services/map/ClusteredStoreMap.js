@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import { Marker } from 'react-native-maps';
@@ -22,12 +22,14 @@ export default function ClusteredStoreMap({
   onLoad,
 }) {
   const mapRef = useRef(null);
+  const [isReady, setIsReady] = useState(false);
   const markers = useMemo(
     () =>
       stores.map((store) => (
         <Marker
           key={store.id}
-          aria-label={store.name}
+          // Marker is a native component, to which React Native does not map `aria-label`.
+          accessibilityLabel={store.name}
           coordinate={{ latitude: store.lat, longitude: store.lng }}
           pinColor={colors.jackpot}
           stopPropagation
@@ -37,9 +39,16 @@ export default function ClusteredStoreMap({
     [stores, onSelectStore],
   );
 
+  // Android drops a camera move that arrives before the map is ready.
   useEffect(() => {
-    mapRef.current?.animateToRegion(region);
-  }, [region]);
+    if (isReady) mapRef.current.animateToRegion(region);
+  }, [isReady, region]);
+
+  function handleMapReady() {
+    setIsReady(true);
+    // Only the Google provider reports that its tiles have loaded.
+    if (!provider) onLoad();
+  }
 
   return (
     <ClusteredMapView
@@ -62,8 +71,7 @@ export default function ClusteredStoreMap({
       rotateEnabled={false}
       pitchEnabled={false}
       onMapLoaded={onLoad}
-      // Only the Google provider reports that its tiles have loaded.
-      onMapReady={provider ? undefined : onLoad}
+      onMapReady={handleMapReady}
       style={StyleSheet.absoluteFill}
     >
       {markers}

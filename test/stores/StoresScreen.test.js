@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MAP_LOAD_TIMEOUT_MS } from '../../components/stores/StoreMapPanel';
 import { Button } from '../../components/ui';
@@ -58,6 +59,18 @@ describe('Stores', () => {
 
     await screen.findByText('1 store found');
     expect(listStoreNames()).toEqual(['Lakeside Dairy']);
+  });
+
+  it('sorts by distance on return from allowing location in the system settings', async () => {
+    const getPermission = jest.fn(async () => 'blocked');
+    await renderStores({ location: createFakeLocation({ getPermission }) });
+    await screen.findByText('Location is off for Fantail');
+    act(() => focusManager.setFocused(false));
+    getPermission.mockResolvedValue('granted');
+
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByText('Nearest to you')).toBeOnTheScreen();
   });
 
   it('says when no town matches', async () => {

@@ -5,13 +5,17 @@ import { createDeviceMap } from '../../services/map';
 import { fitRegion } from '../../utils/mapRegion';
 import { buildStore } from '../fixtures/store';
 
+const mockAnimateToRegion = jest.fn();
+
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 // Only the native views are replaced; the clustering library is the real one.
 jest.mock('react-native-maps', () => {
   const { Component } = require('react');
   const { View } = require('react-native');
   class MapView extends Component {
-    animateToRegion() {}
+    animateToRegion(region) {
+      mockAnimateToRegion(region);
+    }
     render() {
       return <View {...this.props} testID="map" />;
     }
@@ -29,6 +33,7 @@ function renderMap() {
   Constants.expoConfig.extra = { hasGoogleMapsKey: true };
   const { StoreMap } = createDeviceMap();
   render(<StoreMap stores={STORES} region={COUNTRY_REGION} />);
+  return StoreMap;
 }
 
 describe('device map', () => {
@@ -50,6 +55,16 @@ describe('device map', () => {
     act(() => screen.getByTestId('map').props.onRegionChangeComplete(fitRegion(STORES)));
 
     expect(screen.getAllByTestId('marker')).toHaveLength(3);
+  });
+
+  it('moves to a region that changed while the map was starting', () => {
+    const StoreMap = renderMap();
+    screen.rerender(<StoreMap stores={STORES} region={fitRegion(STORES)} />);
+    mockAnimateToRegion.mockClear();
+
+    act(() => screen.getByTestId('map').props.onMapReady());
+
+    expect(mockAnimateToRegion).toHaveBeenCalledWith(fitRegion(STORES));
   });
 
   it('links to the platform’s map app', async () => {
