@@ -1,3 +1,6 @@
+import { validateBankAccountNumber } from './paymentRules';
+import { removeNonDigits } from './text';
+
 // The app checks the form of each field for a quick answer. The server has the last word, and
 // INVALID_FIELD_MESSAGES words its refusals.
 
@@ -18,9 +21,9 @@ export const INVALID_FIELD_MESSAGES = {
   password: PASSWORD_LENGTH_MESSAGE,
   newPassword: PASSWORD_LENGTH_MESSAGE,
   code: `Enter the ${RESET_CODE_LENGTH}-digit code from the email.`,
+  accountName: 'Enter the name on the account.',
+  accountNumber: 'That isn’t a valid account number. Check each digit.',
 };
-
-export const removeNonDigits = (text) => text.replace(/\D/g, '');
 
 /** react-hook-form rules. */
 export const FIELD_RULES = {
@@ -53,6 +56,8 @@ export const FIELD_RULES = {
     minLength: { value: RESET_CODE_LENGTH, message: INVALID_FIELD_MESSAGES.code },
   },
   acceptedTerms: { required: 'Tick the box to accept the terms.' },
+  accountName: { validate: (name) => name.trim() !== '' || INVALID_FIELD_MESSAGES.accountName },
+  accountNumber: { validate: validateBankAccountNumber },
 };
 
 /** "+64211234567" gives "021 123 4567". */

@@ -1,4 +1,5 @@
 import { formatCents, formatCentsCompact, parseCents } from './money';
+import { removeNonDigits } from './text';
 import { getNzDateParts } from './time';
 
 // Each validator follows react-hook-form: it returns true, or the message for the field.
@@ -6,8 +7,6 @@ import { getNzDateParts } from './time';
 const EXPIRY_PATTERN = /^(\d{1,2})\s*\/\s*(?:20)?(\d{2})$/;
 const MAX_CARD_NUMBER_LENGTH = 19;
 export const MAX_HOLDER_NAME_LENGTH = 100;
-
-export const extractDigits = (text) => text.replace(/\D/g, '');
 
 function validateAmountFormat(text) {
   if (text.trim() === '') return 'Enter an amount.';
@@ -31,9 +30,14 @@ export function validateWithdrawalAmount(text, { minWithdrawalCents, availableCe
   );
 }
 
+/** A remainder is a balance that is too small for the player to withdraw. */
+export function hasRemainder({ availableCents, minWithdrawalCents }) {
+  return availableCents > 0 && availableCents < minWithdrawalCents;
+}
+
 /** Groups the digits in fours, as a card prints them. */
 export function formatCardNumber(text) {
-  return extractDigits(text)
+  return removeNonDigits(text)
     .slice(0, MAX_CARD_NUMBER_LENGTH)
     .replace(/(\d{4})(?=\d)/g, '$1 ');
 }
@@ -47,7 +51,7 @@ function hasValidLuhnChecksum(digits) {
 }
 
 export function validateCardNumber(text) {
-  const digits = extractDigits(text);
+  const digits = removeNonDigits(text);
   if (digits === '') return 'Enter your card number.';
   if (digits.length < 13) return 'That card number is too short.';
   return hasValidLuhnChecksum(digits) || 'That card number isn’t right. Check each digit.';
@@ -55,7 +59,7 @@ export function validateCardNumber(text) {
 
 /** Formats typed, pasted or autofilled text as MM/YY: "428" and "4/2028" give "04/28". */
 export function formatCardExpiry(text) {
-  const digits = extractDigits(text.replace(/^([2-9]|1(?=\s*\/))/, '0$1'));
+  const digits = removeNonDigits(text.replace(/^([2-9]|1(?=\s*\/))/, '0$1'));
   const month = digits.slice(0, 2);
   const year = digits.slice(2).replace(/^20(?=\d)/, '');
   return year === '' ? month : `${month}/${year.slice(0, 2)}`;
@@ -84,7 +88,7 @@ export function validateSecurityCode(text) {
 
 /** Groups the digits as bank, branch, account and suffix: "01-0242-0100194-00". */
 export function formatBankAccountNumber(text) {
-  const digits = extractDigits(text);
+  const digits = removeNonDigits(text);
   return [digits.slice(0, 2), digits.slice(2, 6), digits.slice(6, 13), digits.slice(13, 16)]
     .filter(Boolean)
     .join('-');
@@ -92,7 +96,7 @@ export function formatBankAccountNumber(text) {
 
 /** Checks the length only: the server has the check-digit rules and the branch list. */
 export function validateBankAccountNumber(text) {
-  const digitCount = extractDigits(text).length;
+  const digitCount = removeNonDigits(text).length;
   if (digitCount === 0) return 'Enter your account number.';
   return digitCount >= 15 || 'A New Zealand account number has 15 or 16 digits.';
 }
@@ -100,7 +104,7 @@ export function validateBankAccountNumber(text) {
 /** Converts the payment sheet's valid fields to the API's `card`. */
 export function buildCard({ number, expiry, securityCode, holderName }) {
   return {
-    number: extractDigits(number),
+    number: removeNonDigits(number),
     ...parseCardExpiry(expiry),
     securityCode,
     holderName: holderName.trim(),

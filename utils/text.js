@@ -4,3 +4,5 @@ import { formatInteger } from './money';
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
+
+export const removeNonDigits = (text) => text.replace(/\D/g, '');

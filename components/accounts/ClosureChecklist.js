@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { formatCents } from '../../utils/money';
 import { navigateToTab } from '../../utils/navigation';
+import { hasRemainder } from '../../utils/paymentRules';
 import { formatCount } from '../../utils/text';
 import { ListCard, ListRow } from '../ui';
 
@@ -13,8 +14,7 @@ const CONDITIONS = [
     field: 'balanceCents',
     metTitle: 'No money in your wallet',
     formatTitle: (cents) => `${formatCents(cents)} in your wallet`,
-    advice: 'Withdraw it first',
-    openScreen: openWallet,
+    openScreen: (navigation) => navigation.navigate('Withdraw'),
   },
   {
     field: 'activeTicketCount',
@@ -46,8 +46,13 @@ const CONDITIONS = [
   },
 ];
 
-/** `blockers` is the response of GET /me/closure. */
-export default function ClosureChecklist({ blockers }) {
+function getBalanceAdvice(wallet) {
+  if (wallet?.availableCents === 0) return 'Wait for your withdrawal to be paid';
+  return wallet && hasRemainder(wallet) ? 'Ask us to pay it out' : 'Withdraw it first';
+}
+
+/** `blockers` is the response of GET /me/closure. `wallet` is undefined until it loads. */
+export default function ClosureChecklist({ blockers, wallet }) {
   const navigation = useNavigation();
 
   return (
@@ -59,7 +64,7 @@ export default function ClosureChecklist({ blockers }) {
             icon="alert-circle-outline"
             iconColor="warning"
             title={formatTitle(blockers[field])}
-            subtitle={advice}
+            subtitle={field === 'balanceCents' ? getBalanceAdvice(wallet) : advice}
             onPress={() => openScreen(navigation)}
           />
         ) : (

@@ -74,12 +74,7 @@ export default function IdentityUpload({ title, player, onSent }) {
         </ButtonRow>
       ) : (
         <ButtonRow>
-          <Button
-            variant="secondary"
-            label="Choose photo"
-
-            onPress={choosePhoto}
-          />
+          <Button variant="secondary" label="Choose photo" onPress={choosePhoto} />
           <Button label="Take photo" onPress={takePhoto} />
         </ButtonRow>
       )}

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { useSetWeeklyLimit } from '../../hooks/useAccount';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { formatCentsCompact, parseCents } from '../../utils/money';
+import { formatAmountInput } from '../../utils/paymentRules';
 import { BottomSheet, Button, ChipGroup, Notice, showToast, TextField } from '../ui';
 
 const QUICK_AMOUNTS = [20_00, 50_00, 100_00, 150_00].map((value) => ({
   value,
   label: formatCentsCompact(value),
 }));
-
-const formatInput = (cents) => formatCentsCompact(cents).replace('$', '');
 
 function describeChange(amountCents, { weeklySpendLimit, pendingWeeklySpendLimit }) {
   if (amountCents > weeklySpendLimit) {
@@ -22,7 +21,7 @@ function describeChange(amountCents, { weeklySpendLimit, pendingWeeklySpendLimit
 }
 
 export default function WeeklyLimitSheet({ player, onClose }) {
-  const [text, setText] = useState(formatInput(player.weeklySpendLimit));
+  const [text, setText] = useState(formatAmountInput(player.weeklySpendLimit));
   const [isErrorShown, setIsErrorShown] = useState(false);
   const { mutate, isPending, error } = useSetWeeklyLimit();
   const amountCents = parseCents(text);
@@ -63,7 +62,7 @@ export default function WeeklyLimitSheet({ player, onClose }) {
         label="Common limits"
         options={QUICK_AMOUNTS.filter(({ value }) => value <= player.maxWeeklySpendLimit)}
         value={amountCents}
-        onChange={(cents) => setText(formatInput(cents))}
+        onChange={(cents) => setText(formatAmountInput(cents))}
       />
       {error ? (
         <Notice tone="error" message={getErrorMessage(error)} />

@@ -9,6 +9,7 @@ const UNVERIFIED_STATUSES = {
     icon: 'alert-circle-outline',
     color: 'error',
     label: 'We couldn’t verify this account',
+    advice: 'Add one that’s in your name.',
   },
 };
 
@@ -37,6 +38,11 @@ export default function BankAccountRow({ account, selected, onSelect, onRemove }
           {status && (
             <Text variant="caption" weight="semibold" color={status.color}>
               {status.label}
+            </Text>
+          )}
+          {status?.advice && (
+            <Text variant="caption" color="dim">
+              {status.advice}
             </Text>
           )}
         </View>

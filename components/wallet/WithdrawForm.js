@@ -22,6 +22,7 @@ import {
 import AmountField from './AmountField';
 import BalanceCard from './BalanceCard';
 import BankAccountPicker from './BankAccountPicker';
+import RemainderNotice from './RemainderNotice';
 
 function describeRefusal(error) {
   if (error.code !== 'insufficient_funds') return getErrorMessage(error);
@@ -70,6 +71,7 @@ export default function WithdrawForm({ wallet }) {
     >
       <OfflineNotice message="You can withdraw when you’re back online." />
       <BalanceCard label="Available to withdraw" wallet={wallet} />
+      <RemainderNotice wallet={wallet} />
       <AmountField
         control={control}
         validate={(text) => validateWithdrawalAmount(text, wallet)}

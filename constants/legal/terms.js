@@ -55,7 +55,7 @@ export const TERMS = {
     {
       heading: 'Closing your account',
       paragraphs: [
-        'You can close your account in Settings once it has no balance, active ticket, unfinished game, pending payment or unclaimed prize. Closing cancels your subscriptions and can’t be undone.',
+        'You can close your account in Settings once it has no balance, active ticket, unfinished game, pending payment or unclaimed prize. If your balance is under the smallest withdrawal, email us from Help and we will pay it to your verified bank account. Closing cancels your subscriptions and can’t be undone.',
       ],
     },
   ],

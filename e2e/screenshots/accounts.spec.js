@@ -69,6 +69,9 @@ test('guest menu, help and legal text', async ({ page, captureScreen }) => {
   await pressRow(page, 'Help');
   await pressRow(page, 'How do I get my prize?');
   await captureScreen('help');
+  await getButton(page, 'How do I claim a prize in person?').click();
+  await page.getByText('support@fantail.test').scrollIntoViewIfNeeded();
+  await captureScreen('help-contact');
   await goBack(page);
 
   for (const [rowName, text, name] of [
@@ -155,6 +158,21 @@ test('close account', async ({ page, signInNewPlayer, captureScreen }) => {
   await getButton(page, 'Close my account for good').click();
   await waitForText(page, 'Your account is closed');
   await captureScreen('close-account-done');
+});
+
+test('a balance under the smallest withdrawal', async ({
+  page,
+  signInNewPlayer,
+  captureScreen,
+}) => {
+  await signInNewPlayer({ balanceCents: 4_20 });
+  await page.goto('/settings/close-account');
+  await waitForText(page, 'Ask us to pay it out');
+  await captureScreen('close-account-remainder');
+
+  await pressRow(page, 'in your wallet');
+  await waitForText(page, 'Pay to');
+  await captureScreen('withdraw-remainder');
 });
 
 test('safer play', async ({ page, signInNewPlayer, captureScreen }) => {

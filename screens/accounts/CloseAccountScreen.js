@@ -15,8 +15,10 @@ import {
   SkeletonRows,
   Text,
 } from '../../components/ui';
+import RemainderNotice from '../../components/wallet/RemainderNotice';
 import { useCloseAccount, useClosureBlockers } from '../../hooks/useAccount';
 import { useAccountForm } from '../../hooks/useAccountForm';
+import { useWallet } from '../../hooks/useWallet';
 import { spacing } from '../../styles/theme';
 import { navigateToTab } from '../../utils/navigation';
 
@@ -58,13 +60,16 @@ export default function CloseAccountScreen({ navigation }) {
 }
 
 function ClosureBlockers({ blockers }) {
+  const { data: wallet } = useWallet();
+
   return (
     <>
       <Text role="heading" variant="title">
         Before you go
       </Text>
       <Text color="muted">So that you lose nothing, these must be clear before you can close.</Text>
-      <ClosureChecklist blockers={blockers} />
+      {wallet && <RemainderNotice wallet={wallet} />}
+      <ClosureChecklist blockers={blockers} wallet={wallet} />
     </>
   );
 }

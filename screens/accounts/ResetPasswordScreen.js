@@ -16,7 +16,8 @@ import {
   useResetPassword,
 } from '../../hooks/useAuthentication';
 import { getErrorMessage } from '../../services/api/errorMessages';
-import { FIELD_RULES, removeNonDigits, RESET_CODE_LENGTH } from '../../utils/accountFields';
+import { FIELD_RULES, RESET_CODE_LENGTH } from '../../utils/accountFields';
+import { removeNonDigits } from '../../utils/text';
 
 const formatCode = (text) => removeNonDigits(text).slice(0, RESET_CODE_LENGTH);
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '../../state/session';
-import { buildPlayer } from '../fixtures/player';
+import { buildPlayer, buildWallet } from '../fixtures/player';
 import { failConnection, refuseWith } from '../support/fakeApi';
 import { renderScreen, renderStack } from '../support/render';
 import { buildUnverifiedPlayer, fillFields, pressButton } from './support';
@@ -11,6 +11,7 @@ const NO_BLOCKERS = {
   activeTicketCount: 0,
   pendingTransactionCount: 0,
   unclaimedPrizeCount: 0,
+  unfinishedPlayCount: 0,
 };
 const MENU_TAB = { name: 'Tabs', state: { routes: [{ name: 'Menu' }] } };
 
@@ -113,6 +114,28 @@ describe('closing the account', () => {
     expect(await screen.findByText('$42.50 in your wallet')).toBeOnTheScreen();
     expect(screen.getByText('2 active tickets')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Close my account/ })).toBeNull();
+  });
+
+  it('offers to pay a balance that is under the smallest withdrawal', async () => {
+    await renderScreen('CloseAccount', {
+      api: {
+        'GET /me/closure': { ...blockers, balanceCents: 4_20 },
+        'GET /wallet': buildWallet({ balanceCents: 4_20 }),
+      },
+    });
+
+    expect(await screen.findByText(/we’ll pay your \$4\.20/)).toBeOnTheScreen();
+  });
+
+  it('does not ask for a withdrawal of money that is already being withdrawn', async () => {
+    await renderScreen('CloseAccount', {
+      api: {
+        'GET /me/closure': blockers,
+        'GET /wallet': buildWallet({ balanceCents: 42_50, pendingWithdrawCents: 42_50 }),
+      },
+    });
+
+    expect(await screen.findByText('Wait for your withdrawal to be paid')).toBeOnTheScreen();
   });
 
   it('signs out and goes to Home', async () => {

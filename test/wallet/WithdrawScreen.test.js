@@ -68,6 +68,12 @@ describe('Withdraw', () => {
     expect(await screen.findByText('You can withdraw up to $12.00.')).toBeOnTheScreen();
   });
 
+  it('explains a balance that is under the smallest withdrawal', async () => {
+    await renderWithdraw({ api: { 'GET /wallet': buildWallet({ balanceCents: 420 }) } });
+
+    expect(screen.getByText(/we’ll pay your \$4\.20/)).toBeOnTheScreen();
+  });
+
   it('cannot pay an account that is not verified', async () => {
     await renderWithdraw({ accounts: [buildBankAccount({ status: 'pending' })] });
 

@@ -3,6 +3,7 @@
 import click
 from stdnum.nz import bankaccount
 
+from fantail.accounts.service import find_open_player
 from fantail.commands import BackOfficeGroup, format_time, operator_option, print_table
 from fantail.database import get_session
 from fantail.money import format_cents
@@ -39,6 +40,19 @@ def reconcile_wallets() -> None:
         ),
     )
     raise click.ClickException(f"Wallets that differ from their transactions: {len(differences)}")
+
+
+@withdrawal_commands.command("request-remainder")
+@click.argument("email")
+@operator_option
+def request_remainder(email: str, operator: str) -> None:
+    """Request a withdrawal of a balance below the minimum, for a player who asks for it."""
+    player = find_open_player(email.strip().lower())
+    if player is None:
+        raise click.ClickException(f"No open account has the email {email}.")
+    transaction = withdrawals.request_remainder(player.id, operator)
+    get_session().commit()
+    click.echo(f"Withdrawal {transaction.id}: {format_cents(-transaction.amount_cents)} pending")
 
 
 @withdrawal_commands.command("list")

@@ -37,7 +37,7 @@ def add_pending_transaction(
     transaction_type: TransactionType,
     amount_cents: int,
     details: dict[str, Any],
-    idempotency_key: str,
+    idempotency_key: str | None,
 ) -> Transaction:
     """Record a payment that has not changed the balance. Its `ref` is the gateway's reference."""
     transaction = Transaction(

@@ -14,10 +14,10 @@ from fantail.money import format_cents
 from fantail.notifications.models import NotificationKind
 from fantail.notifications.service import add_notification
 from fantail.services import get_current_time, get_settings
-from fantail.wallet.bank_accounts import get_bank_account
+from fantail.wallet.bank_accounts import get_bank_account, list_bank_accounts
 from fantail.wallet.gateway import Payee, PaymentStatus
 from fantail.wallet.models import Transaction, TransactionStatus, TransactionType, Wallet
-from fantail.wallet.payment_models import BankAccountStatus, Withdrawal
+from fantail.wallet.payment_models import BankAccount, BankAccountStatus, Withdrawal
 from fantail.wallet.payments import add_pending_transaction, call_gateway, get_payment_gateway
 from fantail.wallet.service import get_transaction_by_key, lock_wallet, validate_available_funds
 
@@ -42,11 +42,42 @@ def request_withdrawal(
         message = f"Bank account {bank_account_id} is {account.status}."
         raise ServiceError(403, "bank_account_unverified", message)
     validate_available_funds(wallet, amount_cents)
+    return _reserve_funds(wallet, amount_cents, account, idempotency_key)
 
+
+def request_remainder(player_id: int, operator: str) -> Transaction:
+    """Reserve a balance below the minimum withdrawal, which would prevent closing the account."""
+    get_payment_gateway()
+    wallet, _ = lock_wallet(player_id)
+    amount_cents, minimum_cents = wallet.available_cents, get_settings().min_withdrawal_cents
+    if not 0 < amount_cents < minimum_cents:
+        message = (
+            f"The available balance is {format_cents(amount_cents)}; "
+            f"it must be above zero and below {format_cents(minimum_cents)}."
+        )
+        raise ServiceError(409, "no_remainder", message)
+    verified_accounts = [
+        account
+        for account in list_bank_accounts(player_id)
+        if account.status == BankAccountStatus.VERIFIED
+    ]
+    if not verified_accounts:
+        message = f"Player {player_id} has no verified bank account."
+        raise ServiceError(403, "bank_account_unverified", message)
+
+    transaction = _reserve_funds(wallet, amount_cents, verified_accounts[-1], idempotency_key=None)
+    get_session().flush()
+    append_audit_entry(operator, "withdrawals.request_remainder", transaction_id=transaction.id)
+    return transaction
+
+
+def _reserve_funds(
+    wallet: Wallet, amount_cents: int, account: BankAccount, idempotency_key: str | None
+) -> Transaction:
     wallet.pending_withdraw_cents += amount_cents
     details = {"source": "bank", "account_ending": account.account_ending}
     transaction = add_pending_transaction(
-        player_id, TransactionType.WITHDRAW, -amount_cents, details, idempotency_key
+        wallet.player_id, TransactionType.WITHDRAW, -amount_cents, details, idempotency_key
     )
     get_session().add(Withdrawal(transaction=transaction, bank_account=account))
     return transaction
