@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { SUPPORT_EMAIL } from '../../constants/help';
 import { spacing } from '../../styles/theme';
 import { formatDate } from '../../utils/time';
-import { openContactLink } from '../accounts/openContactLink';
+import { emailSupport } from '../accounts/contactLinks';
 import { BottomSheet, Button, Card, IconTile, Text } from '../ui';
 
 const PAPER_TICKET_STEP = {
@@ -17,9 +16,7 @@ const PAPER_TICKET_STEP = {
 const BOOKING_STEP = {
   icon: 'calendar-clock',
   title: 'Book a time',
-  text: SUPPORT_EMAIL
-    ? `Email your reference to ${SUPPORT_EMAIL}. We’ll reply with a time and the address of our prize office.`
-    : 'Ask at any Fantail store how to reach our prize office, then give the office your reference.',
+  text: `Email your reference to ${SUPPORT_EMAIL}. We’ll reply with a time and the address of our prize office.`,
 };
 
 function listSteps(claimBy, isPaperTicket) {
@@ -34,21 +31,12 @@ function listSteps(claimBy, isPaperTicket) {
 }
 
 export default function ClaimStepsSheet({ visible, claimBy, reference, isPaperTicket, onClose }) {
-  const navigation = useNavigation();
-
   function contactOperator() {
     onClose();
-    if (SUPPORT_EMAIL) openContactLink('mailto', SUPPORT_EMAIL);
-    else navigation.navigate('Stores');
+    emailSupport(`Claiming a prize: ${reference}`);
   }
 
-  const footer = (
-    <Button
-      icon={SUPPORT_EMAIL ? 'email-outline' : 'map-marker'}
-      label={SUPPORT_EMAIL ? 'Email Fantail' : 'Find a store'}
-      onPress={contactOperator}
-    />
-  );
+  const footer = <Button icon="email-outline" label="Email Fantail" onPress={contactOperator} />;
 
   return (
     <BottomSheet visible={visible} title="How to claim" footer={footer} onClose={onClose}>
