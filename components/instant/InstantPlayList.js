@@ -13,7 +13,7 @@ export default function InstantPlayList() {
       query={query}
       renderItem={({ item }) => <InstantPlayRow play={item} />}
       skeleton={<SkeletonRows count={5} />}
-      errorTitle="We couldn't load your instant games"
+      errorTitle="We couldn’t load your instant games"
       empty={{
         icon: 'flash',
         title: 'No instant games yet',

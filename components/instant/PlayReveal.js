@@ -16,9 +16,7 @@ import PrizeNotice from './PrizeNotice';
 
 function getInstruction({ mechanic }, revealedSteps) {
   const isStarSpin = mechanic === 'wheel' && revealedSteps.length > 0;
-  return isStarSpin
-    ? 'A star! Your next spin is on the star wheel'
-    : MECHANICS[mechanic].instruction;
+  return isStarSpin ? 'A star! Now spin the star wheel' : MECHANICS[mechanic].instruction;
 }
 
 export default function PlayReveal({ game, play }) {

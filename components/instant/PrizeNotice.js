@@ -1,23 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { formatCents } from '../../utils/money';
 import { formatDate } from '../../utils/time';
+import ClaimNotice from '../claims/ClaimNotice';
 import { Notice } from '../ui';
 
 /** Says where the prize of a revealed `play` is. A losing play renders nothing. */
 export default function PrizeNotice({ play, isUnreported, onRetry }) {
-  const navigation = useNavigation();
   const prize = formatCents(play.prizeCents);
 
   if (play.prizeStatus === null) return null;
   if (play.prizeStatus === 'claim_in_person') {
     return (
-      <Notice
-        tone="warning"
-        icon="card-account-details-outline"
-        title={`Claim ${prize} in person`}
-        message={`This prize is too large to pay into your wallet. Bring photo ID and the reference instant-${play.id} to our prize office by ${formatDate(play.claimBy)}.`}
-        action={{ label: 'How to claim', onPress: () => navigation.navigate('Help') }}
+      <ClaimNotice
+        prizeCents={play.prizeCents}
+        claimBy={play.claimBy}
+        reference={`instant-${play.id}`}
       />
     );
   }

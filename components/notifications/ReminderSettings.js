@@ -91,6 +91,7 @@ function ReminderControls({ savedPreferences }) {
               options={LEAD_OPTIONS}
               value={preferences.leadHours}
               disabled={isDisabled}
+              chipStyle={styles.leadOption}
               onChange={(leadHours) => saving.mutate({ ...preferences, leadHours })}
             />
           </View>
@@ -115,4 +116,6 @@ function describeReminder({ isOnline, isSelfExcluded }) {
 
 const styles = StyleSheet.create({
   leadTime: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  // Narrow enough for the three options to share a row on a 320-point screen.
+  leadOption: { paddingHorizontal: spacing.sm },
 });

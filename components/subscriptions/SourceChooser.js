@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { GAMES, TICKET_GAME_CODES } from '../../constants/games';
 import { useGames } from '../../hooks/useGames';
+import { spacing } from '../../styles/theme';
 import { formatCents } from '../../utils/money';
 import { formatCount } from '../../utils/text';
 import FavouritePicker from '../favourites/FavouritePicker';
@@ -26,7 +28,7 @@ export default function SourceChooser({ onSelect }) {
       <Text color="muted">
         We’ll buy the same numbers for you from your wallet. Pause or cancel whenever you like.
       </Text>
-      <SectionHeading variant="overline" title="Pick new numbers" />
+      <SectionHeading variant="overline" title="Pick new numbers" style={styles.heading} />
       <ListCard>
         {TICKET_GAME_CODES.map((game) => (
           <ListRow
@@ -39,7 +41,7 @@ export default function SourceChooser({ onSelect }) {
           />
         ))}
       </ListCard>
-      <SectionHeading variant="overline" title="Or use numbers you have" />
+      <SectionHeading variant="overline" title="Or use numbers you have" style={styles.heading} />
       <ListCard>
         <ListRow icon="heart" title="From a favourite" onPress={() => setOpenPicker('favourite')} />
         <ListRow
@@ -61,3 +63,7 @@ export default function SourceChooser({ onSelect }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.sm },
+});

@@ -43,7 +43,7 @@ test('instant games that do not load', async ({ page, signInNewPlayer, captureSc
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen('instant-play-loading');
   await page.goto('/instant/plays/999999');
-  await expect(page.getByText("We couldn't find this game")).toBeVisible();
+  await expect(page.getByText('We couldn’t find this game')).toBeVisible();
   await captureScreen('instant-play-not-found');
 });
 

@@ -18,7 +18,7 @@ export default function InstantGamesScreen({ navigation }) {
 
   return (
     <Screen title="Instant games" onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={SKELETON} errorTitle="We couldn't load the games">
+      <QueryState query={query} skeleton={SKELETON} errorTitle="We couldn’t load the games">
         {(games) => (
           <>
             <UnfinishedPlays plays={unfinishedPlays} />

@@ -25,7 +25,7 @@ export default function InstantPlayScreen({ navigation, route }) {
           <StateView
             icon="flash"
             badge="?"
-            title="We couldn't find this game"
+            title="We couldn’t find this game"
             message="It may belong to another account."
             action={{ label: 'My tickets', onPress: () => navigateToTab(navigation, 'Tickets') }}
           />
@@ -33,7 +33,7 @@ export default function InstantPlayScreen({ navigation, route }) {
           <QueryFallback
             query={play ? gamesQuery : playQuery}
             skeleton={<Skeleton height={430} radius={radii.hero} />}
-            errorTitle="We couldn't load your game"
+            errorTitle="We couldn’t load your game"
           />
         )}
       </SignInRequired>

@@ -29,7 +29,7 @@ export default function SubscriptionDetailScreen({ navigation, route }) {
   return (
     <Screen
       title="Subscription"
-      onRefresh={isLoaded ? refreshSubscriptions : undefined}
+      onRefresh={refreshSubscriptions}
       footer={isLoaded && <SubscriptionActions subscription={query.data} />}
     >
       <SignInRequired
