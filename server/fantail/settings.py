@@ -7,6 +7,9 @@ from typing import Literal
 from pydantic import Field, ValidationError
 from pydantic_settings import BaseSettings
 
+# gunicorn stops when a worker exits with this status. After status 1 it restarts it forever.
+INVALID_SETTINGS_EXIT_CODE = 4
+
 
 class Settings(BaseSettings):
     database_url: str
@@ -63,4 +66,5 @@ def load_settings() -> Settings:
         return Settings()
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        sys.exit(f"Invalid environment. {'; '.join(problems)}")
+        sys.stderr.write(f"Invalid environment. {'; '.join(problems)}\n")
+        sys.exit(INVALID_SETTINGS_EXIT_CODE)

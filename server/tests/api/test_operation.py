@@ -1,8 +1,10 @@
 """What an operator relies on: checks, logs, client addresses, caching and settings."""
 
 import logging
+import re
 
 import pytest
+from gunicorn.arbiter import Arbiter
 
 from dev.draws import close_draw
 from fantail.app import create_app
@@ -65,9 +67,20 @@ def test_public_response_is_served_from_memory(settings, services):
     assert client.get("/games").json == first_response.json
 
 
-def test_missing_settings_are_named(monkeypatch):
+def test_missing_settings_are_named(monkeypatch, capsys):
     for name in ("DATABASE_URL", "REDIS_URL", "SECRET_KEY"):
         monkeypatch.delenv(name, raising=False)
 
-    with pytest.raises(SystemExit, match="DATABASE_URL.*REDIS_URL.*SECRET_KEY"):
+    with pytest.raises(SystemExit):
         load_settings()
+
+    assert re.search("DATABASE_URL.*REDIS_URL.*SECRET_KEY", capsys.readouterr().err)
+
+
+def test_invalid_settings_exit_with_the_status_that_stops_gunicorn(monkeypatch):
+    monkeypatch.setenv("SECRET_KEY", "too short")
+
+    with pytest.raises(SystemExit) as exit_info:
+        load_settings()
+
+    assert exit_info.value.code == Arbiter.APP_LOAD_ERROR
