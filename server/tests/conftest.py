@@ -5,7 +5,7 @@ import os
 
 import pytest
 from flask.testing import FlaskClient, FlaskCliRunner
-from sqlalchemy import event
+from sqlalchemy import event, make_url
 
 from dev.databases import prepare_database
 from fantail.api.rate_limits import limiter
@@ -18,7 +18,15 @@ from tests.fakes.scheduler import FakeScheduler
 from tests.fakes.services import create_fake_services
 from tests.openapi import validate_response
 
-DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///fantail_test")
+
+def build_test_database_url(suffix=""):
+    """Give each pytest-xdist worker its own database."""
+    url = make_url(os.environ.get("TEST_DATABASE_URL", "postgresql:///fantail_test"))
+    name = f"{url.database}{os.environ.get('PYTEST_XDIST_WORKER', '')}{suffix}"
+    return url.set(database=name).render_as_string(hide_password=False)
+
+
+DATABASE_URL = build_test_database_url()
 
 
 class IsolatedClient(FlaskClient):

@@ -7,14 +7,14 @@ from dev.databases import prepare_database
 from dev.processes import Deployment
 from fantail.database import get_session
 from fantail.draws.schedule import advance_draws
-from tests.conftest import DATABASE_URL
+from tests.conftest import build_test_database_url
 
 PLAYER_COUNT = 500
 
 
 @pytest.fixture
 def deployment(tmp_path):
-    database_url = f"{DATABASE_URL}_faults"
+    database_url = build_test_database_url("_faults")
     prepare_database(database_url, reset=True)
     with Deployment(database_url, tmp_path, settlement_batch_size=100) as deployment:
         deployment.start_redis()
