@@ -49,7 +49,7 @@ def create_test_settings():
         redis_url="memory://",
         secret_key="test-secret-key-of-at-least-32-bytes",
         rate_limit_storage_url="memory://",
-        database_pool_size=25,
+        database_pool_size=15,
         public_cache_seconds=0,
         mail_default_sender="no-reply@fantail.test",
         mail_suppress_send=True,
