@@ -75,7 +75,8 @@ class Deployment:
     def create_local_app(self) -> Flask:
         """Return an app in this process, on the same database and broker, to arrange data."""
         services = replace(create_fake_services(), clock=SystemClock())
-        return create_app(Settings(**self.settings), services)
+        # Its session stays open while a benchmark runs.
+        return create_app(Settings(**self.settings, idle_transaction_timeout_seconds=0), services)
 
     def start_redis(self) -> None:
         options = ["--bind", LOOPBACK_HOST, "--port", str(self.redis_port), "--save", ""]

@@ -18,8 +18,8 @@ from fantail.draws.models import Draw, format_draw_id
 from fantail.draws.queries import get_draw
 from fantail.draws.schemas import DrawSchema
 from fantail.games.rules import GameCode, get_draw_group
+from fantail.notifications.devices import register_device
 from fantail.notifications.models import DevicePlatform
-from fantail.notifications.service import register_device
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 

@@ -53,6 +53,9 @@ def build_engine_url(database_url: str) -> URL:
 
 
 def configure_database(app: Flask, settings: Settings) -> None:
+    # A frozen or unreachable process would otherwise keep its locks, and so keep a draw open.
+    idle_timeout_ms = round(settings.idle_transaction_timeout_seconds * 1000)
+    options = f"-c timezone=UTC -c idle_in_transaction_session_timeout={idle_timeout_ms}"
     engine = create_engine(
         build_engine_url(settings.database_url),
         pool_size=settings.database_pool_size,
@@ -60,7 +63,7 @@ def configure_database(app: Flask, settings: Settings) -> None:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Statement parameters hold personal data and must stay out of logged exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": options},
     )
     app.extensions["engine"] = engine
     app.extensions["session_factory"] = sessionmaker(engine, expire_on_commit=False)

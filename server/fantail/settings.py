@@ -17,6 +17,7 @@ class Settings(BaseSettings):
     secret_key: str = Field(min_length=32)
 
     database_pool_size: int = Field(default=10, ge=1)
+    idle_transaction_timeout_seconds: float = Field(default=120, ge=0)
     rate_limit_storage_url: str | None = None
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     trusted_proxy_count: int = Field(default=0, ge=0)

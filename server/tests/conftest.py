@@ -2,6 +2,7 @@
 
 import contextvars
 import os
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from flask.testing import FlaskClient, FlaskCliRunner
@@ -143,3 +144,11 @@ def statements(app):
     event.listen(app.extensions["engine"], "before_cursor_execute", record_statement)
     yield executed
     event.remove(app.extensions["engine"], "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def executor(session):
+    with ThreadPoolExecutor(1) as thread_pool:
+        yield thread_pool
+        # Releases the test's locks, so that a failed test does not leave the thread blocked.
+        session.rollback()

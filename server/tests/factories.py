@@ -123,3 +123,15 @@ def get_balance_cents(player):
 
 def count_rows(model, **filters):
     return get_session().scalar(select(func.count()).select_from(model).filter_by(**filters))
+
+
+def get_refusal(response):
+    return response.status_code, response.json["code"]
+
+
+def split_digits(text):
+    return tuple(int(digit) for digit in text)
+
+
+def post_purchase(client, player, body, idempotency_key=None):
+    return client.post("/tickets", json=body, headers=player.build_headers(idempotency_key))

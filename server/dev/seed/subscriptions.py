@@ -11,8 +11,9 @@ from fantail.database import get_session
 from fantail.draws.queries import find_draw_on_sale
 from fantail.games.lines import Line
 from fantail.games.rules import GameCode
+from fantail.notifications.devices import register_device
 from fantail.notifications.models import DevicePlatform, Notification
-from fantail.notifications.service import register_device, save_preference
+from fantail.notifications.preferences import save_preference
 from fantail.subscriptions import service
 from fantail.subscriptions.models import Frequency
 from fantail.subscriptions.service import SubscriptionPlan

@@ -7,7 +7,6 @@ from datetime import timedelta
 from fantail.accounts.hashing import hash_password
 from fantail.accounts.models import PasswordReset, Player
 from fantail.accounts.passwords import replace_password
-from fantail.accounts.schemas import RESET_CODE_LENGTH
 from fantail.accounts.service import find_open_player
 from fantail.database import get_session
 from fantail.errors import ServiceError
@@ -15,6 +14,7 @@ from fantail.mail import send_mail
 from fantail.services import get_current_time, get_settings
 from fantail.wallet.service import lock_wallet
 
+RESET_CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 15
 MAX_FAILED_ATTEMPT_COUNT = 5
 

@@ -10,7 +10,6 @@ from sqlalchemy import delete
 
 from fantail.accounts.hashing import hash_password, is_password_correct
 from fantail.accounts.models import PasswordReset, Player
-from fantail.accounts.rate_limits import clear_password_attempts, limit_passwords_by_player
 from fantail.accounts.service import find_open_player, lock_open_player
 from fantail.accounts.sessions import revoke_player_sessions
 from fantail.database import get_session
@@ -31,19 +30,16 @@ def authenticate_player(email: str, password: str) -> Player:
     return player
 
 
-@limit_passwords_by_player
 def verify_password(player: Player, password: str) -> None:
     """Refuse a signed-in player's request with 403, since a 401 would end their session."""
     get_session().commit()
     if not is_password_correct(player.password_hash, password):
         raise ServiceError(403, "wrong_password", "The current password is incorrect.")
-    clear_password_attempts()
 
 
-def change_password(player: Player, password: str, new_password: str, session_id: UUID) -> None:
-    verify_password(player, password)
+def change_password(player_id: int, new_password: str, session_id: UUID) -> None:
     password_hash = hash_password(new_password)
-    replace_password(lock_open_player(player.id), password_hash, session_id)
+    replace_password(lock_open_player(player_id), password_hash, session_id)
 
 
 def replace_password(player: Player, password_hash: str, session_id: UUID | None = None) -> None:

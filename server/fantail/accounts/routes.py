@@ -7,6 +7,7 @@ from flask import g, request
 from fantail.accounts import closure, identity, passwords, safer_play, schemas, service
 from fantail.accounts.models import Player
 from fantail.accounts.rate_limits import limit_identity_uploads
+from fantail.accounts.reauthentication import reauthenticate_player
 from fantail.api.auth import require_player
 from fantail.api.blueprint import Blueprint
 from fantail.database import get_session
@@ -51,7 +52,7 @@ def update_profile(body: dict[str, Any], player_id: int) -> Player:
 @blueprint.response(200, schemas.PlayerSchema)
 def change_email(player_id: int, email: str, password: str) -> Player:
     """Change the email. Refused with 403 `wrong_password` or 409 `email_taken`."""
-    passwords.verify_password(service.get_player(player_id), password)
+    reauthenticate_player(player_id, password)
     player = service.change_email(player_id, email)
     get_session().commit()
     return player
@@ -63,7 +64,8 @@ def change_email(player_id: int, email: str, password: str) -> Player:
 @blueprint.response(204)
 def change_password(player_id: int, password: str, new_password: str) -> None:
     """Change the password and revoke every other session. Refused with 403 `wrong_password`."""
-    passwords.change_password(service.get_player(player_id), password, new_password, g.session_id)
+    reauthenticate_player(player_id, password)
+    passwords.change_password(player_id, new_password, g.session_id)
     get_session().commit()
 
 
@@ -119,6 +121,6 @@ def get_closure_blockers(player_id: int) -> closure.ClosureBlockers:
 @blueprint.response(204)
 def close_account(player_id: int, password: str) -> None:
     """Close the account. Refused with 403 `wrong_password` or 409 `account_not_closable`."""
-    passwords.verify_password(service.get_player(player_id), password)
+    reauthenticate_player(player_id, password)
     closure.close_account(player_id)
     get_session().commit()

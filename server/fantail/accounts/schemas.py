@@ -7,13 +7,13 @@ from flask_smorest.fields import Upload
 from marshmallow import ValidationError, fields, validate
 
 from fantail.accounts.models import IdentityStatus, Player, PlayerStatus, RejectionReason
+from fantail.accounts.password_reset import RESET_CODE_LENGTH
 from fantail.api.schemas import ApiSchema, Id, Text
 from fantail.notifications.service import count_unread
 from fantail.services import get_current_time, get_settings
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
-RESET_CODE_LENGTH = 6
 EARLIEST_DOB = date(1900, 1, 1)
 SELF_EXCLUSION_MONTHS = (1, 6, 12, 60)
 

@@ -20,10 +20,14 @@ class Text(fields.String):
 
     def __init__(self, *, max_length: int, min_length: int = 0, **kwargs: Any) -> None:
         super().__init__(**kwargs)
+        self._max_length = max_length
         self.validators.append(validate.Length(min=min_length, max=max_length))
 
     def _deserialize(self, value: Any, attr: Any, data: Any, **kwargs: Any) -> str:
         text = super()._deserialize(value, attr, data, **kwargs)
+        # Validators run only after a subclass has normalised the text, which can be slow.
+        if len(text) > self._max_length:
+            raise ValidationError(f"Longer than maximum length {self._max_length}.")
         if "\0" in text:
             raise ValidationError("Must not contain U+0000.")
         return text

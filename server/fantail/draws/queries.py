@@ -1,9 +1,9 @@
 """Reads of draws."""
 
-from collections.abc import Sequence
+from collections.abc import Collection
 from dataclasses import dataclass
 
-from sqlalchemy import select, union_all
+from sqlalchemy import Select, select, union_all
 
 from fantail.database import get_session
 from fantail.draws.models import PUBLISHED_STATUSES, UNCLOSED_STATUSES, Draw, SalesSuspension
@@ -32,23 +32,23 @@ def get_draw(draw_id: str) -> Draw:
     return draw
 
 
-def list_upcoming_draws(game: GameCode, limit: int = MAX_DRAW_COUNT) -> Sequence[Draw]:
-    """Return the draw on sale and those after it. The clock decides, so a late tick is harmless."""
-    statement = (
+def _select_upcoming_draws() -> Select[Draw]:
+    """Select the draws on sale and after. The clock decides, so a late tick is harmless."""
+    return (
         select(Draw)
-        .where(
-            Draw.game == game,
-            Draw.status.in_(UNCLOSED_STATUSES),
-            Draw.closes_at > get_current_time(),
-        )
+        .where(Draw.status.in_(UNCLOSED_STATUSES), Draw.closes_at > get_current_time())
         .order_by(Draw.number)
-        .limit(limit)
     )
-    return get_session().scalars(statement).all()
+
+
+def load_upcoming_draws(games: Collection[GameCode]) -> dict[GameCode, list[Draw]]:
+    """Return each game's draw on sale and those after it, with one statement."""
+    draws = get_session().scalars(_select_upcoming_draws().where(Draw.game.in_(games))).all()
+    return {game: [draw for draw in draws if draw.game == game] for game in games}
 
 
 def find_draw_on_sale(game: GameCode) -> Draw | None:
-    return next(iter(list_upcoming_draws(game, limit=1)), None)
+    return get_session().scalar(_select_upcoming_draws().where(Draw.game == game).limit(1))
 
 
 def list_published_draws(game: GameCode, cursor: int | None, limit: int) -> Page[Draw]:
@@ -59,17 +59,13 @@ def list_published_draws(game: GameCode, cursor: int | None, limit: int) -> Page
 def list_game_overviews() -> list[GameOverview]:
     session = get_session()
     suspended_games = set(session.scalars(select(SalesSuspension.game)))
-    unclosed_draws = session.scalars(
-        select(Draw)
-        .where(Draw.status.in_(UNCLOSED_STATUSES), Draw.closes_at > get_current_time())
-        .order_by(Draw.number)
-    ).all()
+    upcoming_draws = load_upcoming_draws(GAME_RULES)
     latest_draws = {draw.game: draw for draw in session.scalars(_SELECT_LATEST_DRAWS)}
     return [
         GameOverview(
             rules=rules,
             sales_suspended=game in suspended_games,
-            upcoming_draws=[draw for draw in unclosed_draws if draw.game == game][:MAX_DRAW_COUNT],
+            upcoming_draws=upcoming_draws[game][:MAX_DRAW_COUNT],
             latest_draw=latest_draws.get(game),
         )
         for game, rules in GAME_RULES.items()

@@ -11,6 +11,8 @@ import regex
 from fantail.errors import ServiceError
 
 MAX_PRINT_NAME_LENGTH = 20
+# Normalisation takes quadratic time on a run of marks, so longer text is refused as it is.
+MAX_UNNORMALISED_LENGTH = 1_000
 
 PLAIN_REPLACEMENTS = (
     (regex.compile(r"[\u2018-\u201b\u2032]"), "'"),
@@ -45,7 +47,10 @@ def normalise_print_name(text: str | None) -> str | None:
 
     Raises PrintNameError if it has an unprintable character or too many code points.
     """
-    print_name = unicodedata.normalize("NFC", text or "")
+    text = text or ""
+    if len(text) > MAX_UNNORMALISED_LENGTH:
+        raise _build_length_error(len(text))
+    print_name = unicodedata.normalize("NFC", text)
     for pattern, replacement in PLAIN_REPLACEMENTS:
         print_name = pattern.sub(replacement, print_name)
     print_name = print_name.strip(" ")
@@ -60,11 +65,7 @@ def normalise_print_name(text: str | None) -> str | None:
             {"codePoint": code_point},
         )
     if len(print_name) > MAX_PRINT_NAME_LENGTH:
-        raise PrintNameError(
-            "print_name_too_long",
-            f"printName has {len(print_name)} characters; the maximum is {MAX_PRINT_NAME_LENGTH}.",
-            {"length": len(print_name), "maxLength": MAX_PRINT_NAME_LENGTH},
-        )
+        raise _build_length_error(len(print_name))
     return print_name or None
 
 
@@ -74,3 +75,11 @@ def find_unprintable_character(print_name: str) -> str | None:
     if excluded := EMOJI_OR_INVISIBLE.search(print_name):
         index = min(index, excluded.start())
     return print_name[index] if index < len(print_name) else None
+
+
+def _build_length_error(length: int) -> PrintNameError:
+    return PrintNameError(
+        "print_name_too_long",
+        f"printName has {length} characters; the maximum is {MAX_PRINT_NAME_LENGTH}.",
+        {"length": length, "maxLength": MAX_PRINT_NAME_LENGTH},
+    )

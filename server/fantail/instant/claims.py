@@ -8,25 +8,17 @@ from fantail.accounts.models import Player
 from fantail.audit import append_audit_entry
 from fantail.database import get_session
 from fantail.errors import NotFoundError, ServiceError
-from fantail.games.schedule import NEW_ZEALAND
 from fantail.instant.models import InstantPlay
 from fantail.live_events import queue_refresh
 from fantail.money import format_cents
 from fantail.services import get_current_time
+from fantail.settlement.claim_rules import filter_by_prize_status, validate_unclaimed
 from fantail.settlement.models import PrizeStatus
 
 
 def list_in_person_plays(status: PrizeStatus, limit: int) -> Sequence[Row[InstantPlay, Player]]:
-    now = get_current_time()
     statement = select(InstantPlay, Player).join(Player).where(InstantPlay.claim_by.is_not(None))
-    unpaid = statement.where(InstantPlay.paid_at.is_(None))
-    if status == PrizeStatus.PAID:
-        paid = statement.where(InstantPlay.paid_at.is_not(None))
-        statement = paid.order_by(InstantPlay.paid_at.desc())
-    elif status == PrizeStatus.EXPIRED:
-        statement = unpaid.where(InstantPlay.claim_by < now).order_by(InstantPlay.claim_by.desc())
-    else:
-        statement = unpaid.where(InstantPlay.claim_by >= now).order_by(InstantPlay.claim_by)
+    statement = filter_by_prize_status(statement, status, InstantPlay.paid_at, InstantPlay.claim_by)
     return get_session().execute(statement.order_by(InstantPlay.id).limit(limit)).all()
 
 
@@ -45,12 +37,7 @@ def record_play_claim(play_id: int, claimant: str, operator: str) -> InstantPlay
     description = f"The prize of {format_cents(play.prize_cents)} in instant play {play_id}"
     if play.claim_by is None:
         raise ServiceError(409, "already_claimed", f"{description} was credited to the wallet.")
-    if play.paid_at is not None:
-        paid_date = play.paid_at.astimezone(NEW_ZEALAND).date()
-        raise ServiceError(409, "already_claimed", f"{description} was paid on {paid_date}.")
-    if play.get_prize_status(now) == PrizeStatus.EXPIRED:
-        expiry_date = play.claim_by.astimezone(NEW_ZEALAND).date()
-        raise ServiceError(409, "prize_expired", f"{description} expired on {expiry_date}.")
+    validate_unclaimed(description, play.paid_at, play.claim_by)
 
     play.paid_at = now
     play.revealed_at = play.revealed_at or now

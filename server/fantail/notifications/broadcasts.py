@@ -36,6 +36,7 @@ from fantail.notifications.models import (
 from fantail.notifications.service import DEFAULT_PUSH_LIFETIME, INBOX_RESOURCES
 from fantail.notifications.wording import format_close_time, format_day, format_jackpot
 from fantail.services import get_current_time
+from fantail.settlement.matching import build_entry_condition
 from fantail.settlement.models import Settlement
 from fantail.tickets.models import Ticket
 
@@ -103,13 +104,7 @@ def announce_next_result() -> bool:
     only_ticket_id = case((func.count() == 1, cast(func.min(Ticket.id), Text)))
     recipients = (
         select(Ticket.player_id, only_ticket_id.label("ref"))
-        .where(
-            Ticket.game == draw.game,
-            Ticket.first_draw_number <= draw.number,
-            Ticket.last_draw_number >= draw.number,
-            Ticket.player_id.is_not(None),
-            Ticket.cancelled_at.is_(None),
-        )
+        .where(build_entry_condition(draw), Ticket.player_id.is_not(None))
         .group_by(Ticket.player_id)
         .cte("recipients")
     )

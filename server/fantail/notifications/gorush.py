@@ -25,7 +25,8 @@ INVALID_TOKEN_ERRORS = (
     "NotRegistered",
     "Requested entity was not found",
 )
-RETRYABLE_ERRORS = ("max capacity reached", "fcm service send message error")
+QUEUE_FULL_ERROR = "max capacity reached"
+PROVIDER_ERROR = "fcm service send message error"
 
 
 class GorushPushSender:
@@ -53,11 +54,16 @@ class GorushPushSender:
                 for message_id, message in messages_by_id.items()
             ]
         )
+        # A retry repeats the whole request. If part of it was delivered, a lasting FCM failure
+        # would alert the other devices again every minute and hold up all later messages.
+        is_all_failed = len(failures) >= len(messages)
         invalid_tokens = set()
         for failure in failures:
             error = failure.get("error", "")
             message = messages_by_id.get(failure.get("notif_id", ""))
-            if error.startswith(RETRYABLE_ERRORS):
+            if error.startswith(QUEUE_FULL_ERROR) or (
+                is_all_failed and error.startswith(PROVIDER_ERROR)
+            ):
                 raise PushUnavailableError(f"The gateway reported: {error}")
             if message is not None and error.startswith(INVALID_TOKEN_ERRORS):
                 invalid_tokens.add(message.token)

@@ -6,7 +6,7 @@ from fantail.api.auth import require_player
 from fantail.api.blueprint import Blueprint
 from fantail.api.schemas import PageQuerySchema
 from fantail.database import get_session
-from fantail.notifications import service
+from fantail.notifications import devices, preferences, service
 from fantail.notifications.models import Notification, NotificationPreference
 from fantail.notifications.schemas import (
     MarkAllReadSchema,
@@ -52,7 +52,7 @@ def mark_all_read(body: dict[str, Any], player_id: int) -> None:
 @blueprint.response(200, NotificationPreferenceSchema)
 def get_preference(player_id: int) -> NotificationPreference:
     """Get the jackpot reminder settings."""
-    return service.get_preference(player_id)
+    return preferences.get_preference(player_id)
 
 
 @blueprint.put("/notification-preferences")
@@ -61,7 +61,7 @@ def get_preference(player_id: int) -> NotificationPreference:
 @blueprint.response(200, NotificationPreferenceSchema)
 def save_preference(body: dict[str, Any], player_id: int) -> dict[str, Any]:
     """Set the jackpot reminder settings."""
-    service.save_preference(player_id, **body)
+    preferences.save_preference(player_id, **body)
     get_session().commit()
     return body
 
@@ -72,5 +72,5 @@ def save_preference(body: dict[str, Any], player_id: int) -> dict[str, Any]:
 @blueprint.response(204)
 def register_device(body: dict[str, Any], player_id: int) -> None:
     """Set the device token of the request's session. Signing out removes it."""
-    service.register_device(player_id, g.session_id, **body)
+    devices.register_device(player_id, g.session_id, **body)
     get_session().commit()

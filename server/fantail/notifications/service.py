@@ -1,22 +1,15 @@
-"""A player's inbox, preferences and devices."""
+"""A player's inbox."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from sqlalchemy import delete, func, select, update
-from sqlalchemy.dialects.postgresql import insert
 
-from fantail.accounts.models import Player
 from fantail.database import get_session
 from fantail.errors import NotFoundError
 from fantail.live_events import queue_refresh
 from fantail.notifications.models import (
-    DEFAULT_LEAD_HOURS,
-    DevicePlatform,
     Notification,
     NotificationKind,
-    NotificationPreference,
-    PushDevice,
 )
 from fantail.pagination import Page, paginate
 from fantail.services import get_current_time
@@ -24,7 +17,6 @@ from fantail.services import get_current_time
 DEFAULT_PUSH_LIFETIME = timedelta(days=2)
 INBOX_RETENTION = timedelta(days=90)
 PURGE_BATCH_SIZE = 1_000
-MAX_DEVICE_COUNT = 10
 # The unread count is a field of the player.
 INBOX_RESOURCES = ("notifications", "player")
 
@@ -93,46 +85,3 @@ def purge_old_notifications() -> None:
             Notification.created_at < get_current_time() - INBOX_RETENTION,
         )
     )
-
-
-def get_preference(player_id: int) -> NotificationPreference:
-    preference = get_session().get(NotificationPreference, player_id, populate_existing=True)
-    return preference or NotificationPreference(
-        player_id=player_id, jackpot_reminder=False, lead_hours=DEFAULT_LEAD_HOURS
-    )
-
-
-def save_preference(player_id: int, jackpot_reminder: bool, lead_hours: int) -> None:
-    values = {"jackpot_reminder": jackpot_reminder, "lead_hours": lead_hours}
-    get_session().execute(
-        insert(NotificationPreference)
-        .values(player_id=player_id, **values)
-        .on_conflict_do_update(index_elements=["player_id"], set_=values)
-    )
-    queue_refresh(["notifications"], player_id)
-
-
-def register_device(player_id: int, session_id: UUID, token: str, platform: DevicePlatform) -> None:
-    """Make `token` the session's only token, taking it from any session that held it."""
-    session = get_session()
-    # Serialises a player's registrations, which would otherwise collide on `session_id`.
-    session.get_one(Player, player_id, with_for_update={"key_share": True})
-    session.execute(delete(PushDevice).filter_by(session_id=session_id))
-    values = {
-        "session_id": session_id,
-        "player_id": player_id,
-        "platform": platform,
-        "registered_at": get_current_time(),
-    }
-    session.execute(
-        insert(PushDevice)
-        .values(token=token, **values)
-        .on_conflict_do_update(index_elements=["token"], set_=values)
-    )
-    excess_tokens = (
-        select(PushDevice.token)
-        .filter_by(player_id=player_id)
-        .order_by(PushDevice.registered_at.desc())
-        .offset(MAX_DEVICE_COUNT)
-    )
-    session.execute(delete(PushDevice).where(PushDevice.token.in_(excess_tokens)))

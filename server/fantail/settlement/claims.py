@@ -10,10 +10,10 @@ from fantail.database import get_session
 from fantail.draws.models import Draw, DrawStatus
 from fantail.draws.queries import get_draw
 from fantail.errors import ServiceError
-from fantail.games.schedule import NEW_ZEALAND
 from fantail.live_events import queue_refresh
 from fantail.money import format_cents
 from fantail.services import get_current_time
+from fantail.settlement.claim_rules import filter_by_prize_status, validate_unclaimed
 from fantail.settlement.models import Prize, PrizeStatus
 from fantail.tickets.models import Ticket, TicketChannel
 from fantail.tickets.serials import parse_serial
@@ -36,7 +36,6 @@ def get_ticket_by_serial(typed_serial: str) -> Ticket:
 
 def list_in_person_prizes(status: PrizeStatus, limit: int) -> Sequence[Row[Prize, Ticket, Player]]:
     """Return prizes of settled draws with their ticket and, for an online ticket, its player."""
-    now = get_current_time()
     statement = (
         select(Prize, Ticket, Player)
         .join(Ticket, Ticket.id == Prize.ticket_id)
@@ -44,13 +43,7 @@ def list_in_person_prizes(status: PrizeStatus, limit: int) -> Sequence[Row[Prize
         .outerjoin(Player, Player.id == Ticket.player_id)
         .where(Prize.in_person, Draw.status == DrawStatus.SETTLED)
     )
-    unpaid = statement.where(Prize.paid_at.is_(None))
-    if status == PrizeStatus.PAID:
-        statement = statement.where(Prize.paid_at.is_not(None)).order_by(Prize.paid_at.desc())
-    elif status == PrizeStatus.EXPIRED:
-        statement = unpaid.where(Prize.expires_at < now).order_by(Prize.expires_at.desc())
-    else:
-        statement = unpaid.where(Prize.expires_at >= now).order_by(Prize.expires_at)
+    statement = filter_by_prize_status(statement, status, Prize.paid_at, Prize.expires_at)
     return get_session().execute(statement.order_by(Prize.ticket_id).limit(limit)).all()
 
 
@@ -104,13 +97,7 @@ def _lock_unclaimed_prize(ticket: Ticket, draw_id: str) -> Prize:
         raise ServiceError(404, "no_prize", f"The ticket won no prize in {draw_id}.")
 
     description = f"The prize of {format_cents(prize.amount_cents)} in {draw_id}"
-    if prize.paid_at is not None:
-        paid_date = prize.paid_at.astimezone(NEW_ZEALAND).date()
-        raise ServiceError(409, "already_claimed", f"{description} was paid on {paid_date}.")
-    status = prize.get_status(get_current_time())
-    if status == PrizeStatus.EXPIRED:
-        expiry_date = prize.expires_at.astimezone(NEW_ZEALAND).date()
-        raise ServiceError(409, "prize_expired", f"{description} expired on {expiry_date}.")
-    if status == PrizeStatus.CLAIMABLE:
+    validate_unclaimed(description, prize.paid_at, prize.expires_at)
+    if not prize.in_person:
         raise ServiceError(409, "payable_in_store", f"{description} is paid by any store.")
     return prize

@@ -1,11 +1,12 @@
 """Which draws a subscription enters. A week of Keno is longer than the stored schedule."""
 
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime, time
 from itertools import islice
 
-from fantail.draws.models import format_draw_id
-from fantail.draws.queries import list_upcoming_draws
+from fantail.draws.models import Draw, format_draw_id
+from fantail.draws.queries import load_upcoming_draws
 from fantail.errors import ServiceError
 from fantail.games.rules import GAME_RULES, WEEKDAYS, GameCode
 from fantail.games.schedule import NEW_ZEALAND, generate_close_times
@@ -40,13 +41,18 @@ def get_draw_interval(game: GameCode, frequency: Frequency) -> int:
     return count_weekly_draws(game) if frequency == Frequency.WEEKLY else 1
 
 
-def list_calendar_draws(game: GameCode) -> list[CalendarDraw]:
-    """Return the draw on sale and one week of draws after it."""
+def load_calendars(games: Collection[GameCode]) -> dict[GameCode, list[CalendarDraw]]:
+    """Return each game's draw on sale and one week of draws after it."""
+    return {
+        game: _build_calendar(game, draws) for game, draws in load_upcoming_draws(games).items()
+    }
+
+
+def _build_calendar(game: GameCode, stored_draws: Sequence[Draw]) -> list[CalendarDraw]:
     draw_count = count_weekly_draws(game) + 1
-    stored_draws = list_upcoming_draws(game, limit=draw_count)
     if not stored_draws:
         raise ServiceError(503, "service_unavailable", f"Game {game} has no scheduled draw.")
-    close_times = [draw.closes_at for draw in stored_draws]
+    close_times = [draw.closes_at for draw in stored_draws[:draw_count]]
     close_times += islice(
         generate_close_times(game, close_times[-1]), draw_count - len(close_times)
     )
@@ -60,7 +66,7 @@ def list_calendar_draws(game: GameCode) -> list[CalendarDraw]:
 
 def list_starting_draws(game: GameCode) -> list[CalendarDraw]:
     """Return the next week of draws to open. A subscription starts with one of them."""
-    return list_calendar_draws(game)[1:]
+    return load_calendars([game])[game][1:]
 
 
 def find_first_draw(game: GameCode, weekday: str | None, close_time: time | None) -> CalendarDraw:

@@ -12,7 +12,7 @@ from fantail.subscriptions.draw_calendar import (
     advance_draw_number,
     count_weekly_draws,
     get_draw_interval,
-    list_calendar_draws,
+    load_calendars,
 )
 from fantail.subscriptions.models import Subscription, SubscriptionStatus, SubscriptionTicket
 from fantail.subscriptions.service import get_subscription
@@ -36,8 +36,7 @@ class SubscriptionView:
 
 
 def build_views(subscriptions: Sequence[Subscription]) -> list[SubscriptionView]:
-    games = {subscription.game for subscription in subscriptions}
-    calendars = {game: list_calendar_draws(game) for game in games}
+    calendars = load_calendars({subscription.game for subscription in subscriptions})
     return [
         SubscriptionView(subscription, _find_next_draw(subscription, calendars[subscription.game]))
         for subscription in subscriptions

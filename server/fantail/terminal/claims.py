@@ -2,15 +2,13 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import select, update
-
 from fantail.database import get_session
-from fantail.draws.models import Draw, DrawStatus
+from fantail.draws.models import DrawStatus
 from fantail.errors import ServiceError
 from fantail.idempotency.models import KeyOwner, Operation
 from fantail.idempotency.service import reserve_key
 from fantail.services import get_current_time
-from fantail.settlement.models import Prize
+from fantail.settlement.models import PrizeStatus
 from fantail.terminal.models import Claim, Terminal
 from fantail.terminal.service import lock_ticket
 from fantail.tickets.models import Ticket
@@ -44,37 +42,29 @@ def claim_prizes(
 
 
 def _pay_prizes(terminal: Terminal, ticket: Ticket, idempotency_key: str) -> Claim:
-    session = get_session()
-    now = get_current_time()
+    # The lock makes each prize pay once. One reading decides both the payment and the refusal,
+    # so that a draw that settles meanwhile cannot turn a new prize into a wrong refusal.
     lock_ticket(ticket)
-    settled_draw_ids = select(Draw.id).where(
-        Draw.id.in_(ticket.draw_ids), Draw.status == DrawStatus.SETTLED
-    )
-    # The paid_at condition is what makes each prize pay once, whoever else is paying it.
-    prizes = session.scalars(
-        update(Prize)
-        .where(
-            Prize.ticket_id == ticket.id,
-            Prize.draw_id.in_(settled_draw_ids),
-            Prize.paid_at.is_(None),
-            Prize.expires_at >= now,
-            ~Prize.in_person,
-        )
-        .values(paid_at=now)
-        .returning(Prize)
-    ).all()
+    (result,) = load_ticket_results([ticket])
+    prizes = [
+        entry.prize
+        for entry in result.draws
+        if entry.prize is not None and entry.prize_status == PrizeStatus.CLAIMABLE
+    ]
     if not prizes:
-        raise _build_refusal(load_ticket_results([ticket])[0])
-
+        raise _build_refusal(result)
+    now = get_current_time()
+    for prize in prizes:
+        prize.paid_at = now
     claim = Claim(
         terminal_id=terminal.id,
         idempotency_key=idempotency_key,
         ticket_id=ticket.id,
-        draw_ids=sorted((prize.draw_id for prize in prizes), key=ticket.draw_ids.index),
-        paid_cents=sum(prize.amount_cents for prize in prizes),
+        draw_ids=[prize.draw_id for prize in prizes],
+        paid_cents=result.claimable_cents,
         created_at=now,
     )
-    session.add(claim)
+    get_session().add(claim)
     return claim
 
 

@@ -16,7 +16,7 @@ def create_terminal(store_code: str, operator: str) -> None:
     key = keys.generate_key()
     store = keys.get_active_store(store_code)
     terminal = keys.create_terminal(store.id, key)
-    append_audit_entry(operator, "terminal.create", terminal_id=terminal.id, store_code=store.code)
+    append_audit_entry(operator, "terminals.create", terminal_id=terminal.id, store_code=store.code)
     get_session().commit()
     click.echo(f"Created terminal {terminal.id} at {store.name}. Its key is not shown again:")
     click.echo(key)
@@ -29,7 +29,7 @@ def rotate_key(terminal_id: int, operator: str) -> None:
     """Replace a terminal's key. The terminal keeps its tickets, and the old key stops working."""
     key = keys.generate_key()
     keys.replace_key(terminal_id, key)
-    append_audit_entry(operator, "terminal.rotate", terminal_id=terminal_id)
+    append_audit_entry(operator, "terminals.rotate", terminal_id=terminal_id)
     get_session().commit()
     click.echo(f"Replaced the key of terminal {terminal_id}. The new key is not shown again:")
     click.echo(key)
@@ -41,7 +41,7 @@ def rotate_key(terminal_id: int, operator: str) -> None:
 def revoke_terminal(terminal_id: int, operator: str) -> None:
     """Disable a terminal permanently. The tickets that it sold stay valid."""
     keys.revoke_terminal(terminal_id)
-    append_audit_entry(operator, "terminal.revoke", terminal_id=terminal_id)
+    append_audit_entry(operator, "terminals.revoke", terminal_id=terminal_id)
     get_session().commit()
     click.echo(f"Revoked terminal {terminal_id}.")
 

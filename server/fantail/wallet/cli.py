@@ -91,7 +91,15 @@ def process_withdrawals(
 
     pending_count = 0
     for withdrawal_id in withdrawal_ids:
-        status = withdrawals.process_withdrawal(withdrawal_id, operator)
+        try:
+            status = withdrawals.process_withdrawal(withdrawal_id, operator)
+        except withdrawals.WithdrawalNotPendingError as error:
+            if not processes_all:
+                raise
+            # Another operator finished it after the list was read.
+            get_session().rollback()
+            click.echo(str(error))
+            continue
         pending_count += status == TransactionStatus.PENDING
         click.echo(f"Withdrawal {withdrawal_id}: {status}")
     if pending_count:

@@ -54,6 +54,7 @@ class PendingTopUp(Base):
 
     transaction_id: Mapped[int] = mapped_column(ForeignKey("transactions.id"), primary_key=True)
     reconcile_at: Mapped[datetime]
+    gateway_failed_at: Mapped[datetime | None]
 
     transaction: Mapped[Transaction] = relationship(lazy="joined", innerjoin=True)
 

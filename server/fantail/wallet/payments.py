@@ -12,6 +12,8 @@ from fantail.services import get_current_time, get_services
 from fantail.wallet.gateway import PaymentGateway, PaymentStatus
 from fantail.wallet.models import Transaction, TransactionStatus, TransactionType
 
+FINAL_STATUSES = (PaymentStatus.APPROVED, PaymentStatus.DECLINED)
+
 logger = logging.getLogger(__name__)
 
 
@@ -22,14 +24,14 @@ def get_payment_gateway() -> PaymentGateway:
     return gateway
 
 
-def call_gateway(reference: str, send_request: Callable[[], PaymentStatus]) -> PaymentStatus:
-    """Return the result of `send_request`, or PENDING if it raises. Commit before calling."""
+def call_gateway(reference: str, send_request: Callable[[], PaymentStatus]) -> PaymentStatus | None:
+    """Return the result of `send_request`, or None if it raises. Commit before calling."""
     try:
         return PaymentStatus(send_request())
     except Exception as error:
         # A provider's error message can quote the request, so only the type is logged.
         logger.warning("Payment %s has no outcome after %s", reference, type(error).__name__)
-        return PaymentStatus.PENDING
+        return None
 
 
 def add_pending_transaction(

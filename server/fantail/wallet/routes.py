@@ -1,7 +1,6 @@
 from typing import Any
 
-from fantail.accounts.passwords import verify_password
-from fantail.accounts.service import get_player
+from fantail.accounts.reauthentication import reauthenticate_player
 from fantail.api.auth import require_player
 from fantail.api.blueprint import Blueprint
 from fantail.api.idempotency import require_idempotency_key
@@ -104,7 +103,7 @@ def add_bank_account(body: dict[str, Any], player_id: int) -> BankAccount:
 
     Refused with 403 `wrong_password`, or 409 `bank_account_exists` or `bank_account_limit`.
     """
-    verify_password(get_player(player_id), body.pop("password"))
+    reauthenticate_player(player_id, body.pop("password"))
     account = bank_accounts.add_bank_account(player_id, **body)
     get_session().commit()
     return account

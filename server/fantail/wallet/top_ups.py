@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from functools import partial
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select, update
 
 from fantail.database import get_session
 from fantail.errors import InvalidFieldsError
@@ -20,11 +20,18 @@ from fantail.subscriptions.purchases import buy_player_tickets, wake_subscriptio
 from fantail.wallet.gateway import Card, PaymentStatus
 from fantail.wallet.models import Transaction, TransactionStatus, TransactionType
 from fantail.wallet.payment_models import PendingTopUp
-from fantail.wallet.payments import add_pending_transaction, call_gateway, get_payment_gateway
+from fantail.wallet.payments import (
+    FINAL_STATUSES,
+    add_pending_transaction,
+    call_gateway,
+    get_payment_gateway,
+)
 from fantail.wallet.service import get_transaction_by_key, lock_wallet, validate_eligibility
 
 # Well above the gateway's timeout, so that a charge in flight is not resolved as never received.
 RECONCILE_INTERVAL = timedelta(minutes=1)
+# Without a pause, every tick would add a worker that waits on a gateway that is timing out.
+GATEWAY_BACKOFF = timedelta(seconds=30)
 
 
 def top_up_wallet(
@@ -64,15 +71,23 @@ def top_up_wallet(
 
 
 def reconcile_top_ups() -> None:
-    """Ask the gateway about each pending top-up that is due, and apply the answer. Commits."""
-    gateway = get_services().payment_gateway
-    if gateway is None:
+    """Ask the gateway about each top-up that is due now, until a call fails. Commits."""
+    session, gateway = get_session(), get_services().payment_gateway
+    start_time = get_current_time()
+    has_recent_failure = exists().where(
+        PendingTopUp.gateway_failed_at > start_time - GATEWAY_BACKOFF
+    )
+    if gateway is None or session.scalar(select(has_recent_failure)):
         return
-    while (transaction := _claim_due_top_up()) is not None:
+    while (transaction := _claim_due_top_up(start_time)) is not None:
         status = call_gateway(transaction.ref, partial(gateway.resolve_charge, transaction.ref))
+        if status is None:
+            _record_gateway_failure(transaction)
+            session.commit()
+            return
         if _apply_charge_status(transaction, status):
             _notify_outcome(transaction)
-        get_session().commit()
+        session.commit()
 
 
 def _validate_amount(amount_cents: int) -> None:
@@ -87,27 +102,34 @@ def _validate_expiry(card: Card, now: datetime) -> None:
         raise InvalidFieldsError({"card.expiryYear": ["The card has expired."]})
 
 
-def _claim_due_top_up() -> Transaction | None:
+def _claim_due_top_up(due_time: datetime) -> Transaction | None:
     """Postpone and return one due top-up, so that no other worker asks about it meanwhile."""
     session = get_session()
-    now = get_current_time()
     pending = session.scalar(
         select(PendingTopUp)
-        .where(PendingTopUp.reconcile_at <= now)
+        .where(PendingTopUp.reconcile_at <= due_time)
         .order_by(PendingTopUp.reconcile_at)
         .limit(1)
         .with_for_update(of=PendingTopUp, skip_locked=True)
     )
     if pending is None:
         return None
-    pending.reconcile_at = now + RECONCILE_INTERVAL
+    pending.reconcile_at = get_current_time() + RECONCILE_INTERVAL
     session.commit()
     return pending.transaction
 
 
-def _apply_charge_status(transaction: Transaction, status: PaymentStatus) -> bool:
+def _record_gateway_failure(transaction: Transaction) -> None:
+    get_session().execute(
+        update(PendingTopUp)
+        .filter_by(transaction_id=transaction.id)
+        .values(gateway_failed_at=get_current_time())
+    )
+
+
+def _apply_charge_status(transaction: Transaction, status: PaymentStatus | None) -> bool:
     """Return whether `transaction` changed. A late approval overrides an earlier failure."""
-    if status == PaymentStatus.PENDING:
+    if status not in FINAL_STATUSES:
         return False
     session = get_session()
     wallet, _ = lock_wallet(transaction.player_id)

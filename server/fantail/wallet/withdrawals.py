@@ -18,8 +18,19 @@ from fantail.wallet.bank_accounts import get_bank_account, list_bank_accounts
 from fantail.wallet.gateway import Payee, PaymentStatus
 from fantail.wallet.models import Transaction, TransactionStatus, TransactionType, Wallet
 from fantail.wallet.payment_models import BankAccount, BankAccountStatus, Withdrawal
-from fantail.wallet.payments import add_pending_transaction, call_gateway, get_payment_gateway
+from fantail.wallet.payments import (
+    FINAL_STATUSES,
+    add_pending_transaction,
+    call_gateway,
+    get_payment_gateway,
+)
 from fantail.wallet.service import get_transaction_by_key, lock_wallet, validate_available_funds
+
+
+class WithdrawalNotPendingError(ServiceError):
+    def __init__(self, transaction: Transaction) -> None:
+        message = f"Withdrawal {transaction.id} is already {transaction.status}."
+        super().__init__(409, "withdrawal_not_pending", message)
 
 
 def request_withdrawal(
@@ -114,7 +125,7 @@ def process_withdrawal(transaction_id: int, operator: str) -> TransactionStatus:
     status = call_gateway(transaction.ref, send_payout)
 
     wallet, withdrawal = _lock_withdrawal(transaction_id)
-    if status != PaymentStatus.PENDING and transaction.status == TransactionStatus.PENDING:
+    if status in FINAL_STATUSES and transaction.status == TransactionStatus.PENDING:
         _finish_withdrawal(wallet, withdrawal, is_paid=status == PaymentStatus.APPROVED)
     session.commit()
     return transaction.status
@@ -143,8 +154,7 @@ def _lock_withdrawal(transaction_id: int) -> tuple[Wallet, Withdrawal]:
 
 def _validate_pending(transaction: Transaction) -> None:
     if transaction.status != TransactionStatus.PENDING:
-        message = f"Withdrawal {transaction.id} is already {transaction.status}."
-        raise ServiceError(409, "withdrawal_not_pending", message)
+        raise WithdrawalNotPendingError(transaction)
 
 
 def _finish_withdrawal(wallet: Wallet, withdrawal: Withdrawal, *, is_paid: bool) -> None:

@@ -738,6 +738,7 @@ def upgrade() -> None:
         "pending_top_ups",
         sa.Column("transaction_id", sa.BigInteger(), nullable=False),
         sa.Column("reconcile_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("gateway_failed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["transaction_id"], ["transactions.id"], name=op.f("fk_pending_top_ups_transaction_id")
         ),

@@ -47,7 +47,3 @@ def build_image(image_format="JPEG"):
 def submit_document(client, player, content=None, filename="licence.jpg"):
     data = {"document": (BytesIO(build_image() if content is None else content), filename)}
     return client.post("/me/identity-document", data=data, headers=player.headers)
-
-
-def get_refusal(response):
-    return response.status_code, response.json["code"]

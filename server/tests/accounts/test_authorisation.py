@@ -15,12 +15,12 @@ from fantail.favourites.selection import build_selection
 from fantail.favourites.service import create_favourite
 from fantail.games.rules import GameCode
 from fantail.wallet.models import Transaction
-from tests.accounts.helpers import get_refusal
 from tests.factories import (
     LOSING_LINE,
     build_purchase,
     create_online_ticket,
     create_player,
+    get_refusal,
 )
 from tests.instant.factories import create_play
 from tests.notifications.factories import create_notification

@@ -5,15 +5,14 @@ from fantail.games.lines import Line
 from fantail.games.rules import GameCode
 from fantail.subscriptions.models import Subscription, SubscriptionStatus
 from fantail.wallet.models import Transaction, TransactionStatus, TransactionType
-from tests.accounts.helpers import (
-    close_account,
-    get_profile,
+from tests.accounts.helpers import close_account, get_profile, register, sign_in, submit_document
+from tests.factories import (
+    MAIN_RESULT,
+    count_rows,
+    create_online_ticket,
+    create_player,
     get_refusal,
-    register,
-    sign_in,
-    submit_document,
 )
-from tests.factories import MAIN_RESULT, count_rows, create_online_ticket, create_player
 from tests.subscriptions.factories import create_subscription
 
 LINE_PRICE_CENTS = 70
@@ -43,13 +42,18 @@ def assert_blocked(response, **blockers):
     assert response.json["details"] == NO_BLOCKERS | blockers
 
 
-def test_closing_ends_every_session_and_sign_in(client, player):
+def test_closing_ends_every_session(client, player):
     other_token = sign_in(client, player.email).json["token"]
 
     assert close_account(client, player).status_code == 204
 
     assert get_profile(client, player.token).status_code == 401
     assert get_profile(client, other_token).status_code == 401
+
+
+def test_closed_account_cannot_sign_in(client, player):
+    close_account(client, player)
+
     assert sign_in(client, player.email).status_code == 401
 
 

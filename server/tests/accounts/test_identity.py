@@ -5,18 +5,15 @@ from sqlalchemy import select
 
 from fantail.audit import AuditEntry
 from fantail.notifications.models import Notification
-from tests.accounts.helpers import (
-    build_image,
-    buy_ticket,
-    get_profile,
-    get_refusal,
-    submit_document,
-)
-from tests.factories import count_rows, create_player
+from tests.accounts.helpers import build_image, buy_ticket, get_profile, submit_document
+from tests.factories import count_rows, create_player, get_refusal
 
 pytestmark = pytest.mark.usefixtures("document_directory")
 
 DECISIONS = [["verify"], ["reject", "--reason", "expired"]]
+
+# The signature and the IHDR chunk, then the IEND chunk.
+PNG_WITHOUT_PIXELS = build_image("PNG")[:33] + build_image("PNG")[-12:]
 
 
 @pytest.fixture
@@ -56,8 +53,8 @@ def test_second_document_replaces_the_first(client, player, document_directory):
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"<svg></svg>", build_image("GIF"), build_image("PNG")[:-20]],
-    ids=["empty", "svg", "gif", "truncated"],
+    [b"", b"<svg></svg>", build_image("GIF"), build_image("PNG")[:-20], PNG_WITHOUT_PIXELS],
+    ids=["empty", "svg", "gif", "truncated", "no pixels"],
 )
 def test_file_that_is_not_a_jpeg_or_png_is_refused(client, player, content):
     assert get_refusal(submit_document(client, player, content)) == (415, "unsupported_document")

@@ -5,9 +5,9 @@ from kombu.exceptions import OperationalError
 
 from fantail.accounts.password_reset import CODE_LIFETIME_MINUTES, MAX_FAILED_ATTEMPT_COUNT
 from fantail.accounts.tasks import send_reset_code_task
-from tests.accounts.helpers import NEW_PASSWORD, get_profile, get_refusal, sign_in
+from tests.accounts.helpers import NEW_PASSWORD, get_profile, sign_in
 from tests.concurrency import run_concurrently
-from tests.factories import PASSWORD, create_player
+from tests.factories import PASSWORD, create_player, get_refusal
 
 INVALID_CODE = (403, "invalid_reset_code")
 

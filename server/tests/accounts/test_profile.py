@@ -1,7 +1,7 @@
 import pytest
 
-from tests.accounts.helpers import NEW_PASSWORD, get_profile, get_refusal, sign_in
-from tests.factories import PASSWORD, create_player
+from tests.accounts.helpers import NEW_PASSWORD, get_profile, sign_in
+from tests.factories import PASSWORD, create_player, get_refusal
 
 
 def edit_profile(client, player, **body):

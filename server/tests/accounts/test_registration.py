@@ -4,9 +4,9 @@ import pytest
 from sqlalchemy import select
 
 from fantail.accounts.models import Player
-from tests.accounts.helpers import get_profile, get_refusal, register
+from tests.accounts.helpers import get_profile, register
 from tests.concurrency import run_concurrently
-from tests.factories import count_rows
+from tests.factories import count_rows, get_refusal
 
 
 def test_registration_signs_in_an_unverified_player_with_the_default_limit(client):

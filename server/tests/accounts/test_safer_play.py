@@ -5,14 +5,7 @@ import pytest
 from dev.draws import run_draw
 from fantail.games.rules import GameCode
 from fantail.subscriptions.models import Subscription, SubscriptionStatus
-from tests.accounts.helpers import (
-    buy_ticket,
-    close_account,
-    get_profile,
-    get_refusal,
-    register,
-    sign_in,
-)
+from tests.accounts.helpers import buy_ticket, close_account, get_profile, register, sign_in
 from tests.factories import (
     MAIN_RESULT,
     THREE_MATCH_LINE,
@@ -20,6 +13,7 @@ from tests.factories import (
     create_online_ticket,
     create_player,
     get_balance_cents,
+    get_refusal,
 )
 from tests.subscriptions.factories import create_subscription
 

@@ -10,9 +10,9 @@ from fantail.accounts.hashing import hash_password
 from fantail.accounts.models import PlayerSession
 from fantail.api.rate_limits import limiter
 from fantail.notifications.models import PushDevice
-from tests.accounts.helpers import get_profile, get_refusal, register, sign_in
+from tests.accounts.helpers import get_profile, register, sign_in
 from tests.concurrency import run_concurrently
-from tests.factories import PASSWORD, count_rows, update_player
+from tests.factories import PASSWORD, count_rows, get_refusal, update_player
 
 WRONG_PASSWORD = "not the password"
 

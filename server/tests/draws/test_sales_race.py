@@ -1,22 +1,19 @@
 """A purchase that races the close is either settled in that draw or refused without a debit."""
 
-import time
-from concurrent.futures import ThreadPoolExecutor
-
-import pytest
-from sqlalchemy import text
+from sqlalchemy import select
 
 from dev.draws import publish_result, run_draw, settle_draws
 from dev.seed.context import build_order
+from fantail.app import create_app
 from fantail.database import get_session
-from fantail.draws.models import DrawStatus
+from fantail.draws.models import Draw, DrawStatus
 from fantail.draws.queries import get_draw
 from fantail.draws.schedule import advance_draws
 from fantail.games.rules import GameCode
 from fantail.settlement.models import Prize
 from fantail.tickets.models import Ticket
 from fantail.tickets.purchases import issue_online_ticket
-from tests.concurrency import run_concurrently
+from tests.concurrency import TIMEOUT_SECONDS, run_concurrently, wait_until_blocking
 from tests.factories import (
     MAIN_RESULT,
     THREE_MATCH_LINE,
@@ -25,27 +22,6 @@ from tests.factories import (
     create_player,
     get_balance_cents,
 )
-
-TIMEOUT_SECONDS = 30
-SELECT_BLOCKED_COUNT = text(
-    "SELECT count(*) FROM pg_locks "
-    "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
-
-
-@pytest.fixture
-def executor(session):
-    with ThreadPoolExecutor(1) as thread_pool:
-        yield thread_pool
-        # Releases the test's locks, so that a failed test does not leave the thread blocked.
-        session.rollback()
-
-
-def wait_until_blocking(session):
-    """Return when another connection waits for a lock that `session` holds."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not session.scalar(SELECT_BLOCKED_COUNT):
-        assert time.monotonic() < deadline, "No connection waited for the session's locks."
 
 
 def test_close_waits_for_a_purchase_in_flight(app, session, clock, player, executor):
@@ -96,3 +72,16 @@ def test_every_ticket_sold_during_the_close_is_settled(client):
     get_session().commit()
 
     assert count_rows(Prize) == count_rows(Ticket) >= 5
+
+
+def test_stalled_purchase_does_not_keep_its_draw_open(settings, services, clock):
+    settings.idle_transaction_timeout_seconds = 0.2
+    stalled_app = create_app(settings, services)
+    stalled_connection = stalled_app.extensions["engine"].connect()
+    stalled_connection.execute(select(Draw.id).with_for_update(read=True, key_share=True))
+    clock.time = get_draw("main-1").closes_at
+
+    advance_draws()
+
+    stalled_connection.invalidate()
+    assert get_draw("main-1").status == DrawStatus.CLOSED

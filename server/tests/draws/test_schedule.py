@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from fantail.draws.models import Draw, DrawStatus
-from fantail.draws.queries import find_draw_on_sale, get_draw, list_upcoming_draws
+from fantail.draws.queries import find_draw_on_sale, get_draw, load_upcoming_draws
 from fantail.draws.schedule import advance_draws
 from fantail.games.rules import GameCode
 from tests.factories import count_rows
@@ -61,7 +61,7 @@ def test_repeated_tick_adds_no_draws(app):
 def test_numbering_has_no_gap_after_a_long_outage(clock):
     advance_to(clock, clock.time + timedelta(days=30))
 
-    numbers = [draw.number for draw in list_upcoming_draws(GameCode.KENO)]
+    numbers = [draw.number for draw in load_upcoming_draws([GameCode.KENO])[GameCode.KENO][:10]]
     assert numbers == list(range(121, 131))
 
 

@@ -9,7 +9,7 @@ from fantail.games.matching import (
 )
 from fantail.games.results import DrawResult
 from fantail.games.rules import GAME_RULES, GameCode
-from tests.factories import MAIN_RESULT
+from tests.factories import MAIN_RESULT, split_digits
 
 ORDER_RESULT = DrawResult((22, 3, 40, 14))
 KENO_RESULT = DrawResult(tuple(range(1, 21)))
@@ -26,10 +26,6 @@ KENO_PRIZE_DOLLARS = {
     9: {4: 2, 5: 3, 6: 10, 7: 200, 8: 2_000, 9: 50_000},
     10: {0: 3, 5: 2, 6: 5, 7: 50, 8: 500, 9: 20_000, 10: 250_000},
 }
-
-
-def split_digits(text):
-    return tuple(int(digit) for digit in text)
 
 
 def find_keno_prize_cents(spots, match_count):

@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from fantail.accounts.sessions import create_session_token, find_session
 from fantail.database import get_session
-from fantail.notifications import service
+from fantail.notifications import devices, preferences, service
 from fantail.notifications.models import DevicePlatform, Notification, NotificationKind
 
 
@@ -12,7 +12,7 @@ def create_device(player, token=None):
     """Register a device under a new session of `player`, and return its token."""
     token = token or uuid4().hex
     session_id = find_session(create_session_token(player.id)).id
-    service.register_device(player.id, session_id, token, DevicePlatform.IOS)
+    devices.register_device(player.id, session_id, token, DevicePlatform.IOS)
     get_session().commit()
     return token
 
@@ -24,7 +24,7 @@ def create_notification(player, title="Identity verified", kind=NotificationKind
 
 
 def enable_reminders(player, lead_hours=6):
-    service.save_preference(player.id, True, lead_hours)
+    preferences.save_preference(player.id, True, lead_hours)
     get_session().commit()
 
 

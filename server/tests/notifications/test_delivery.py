@@ -1,7 +1,7 @@
 from dataclasses import replace
 from datetime import timedelta
 
-from fantail.notifications import service
+from fantail.notifications import preferences, service
 from fantail.notifications.delivery import BACKOFF_DURATION, deliver_next_batch
 from fantail.notifications.models import Notification, NotificationKind, PushDevice
 from tests.factories import count_rows, update_player
@@ -85,7 +85,7 @@ def test_self_exclusion_is_checked_when_a_reminder_is_sent(player, push_sender, 
 def test_reminder_is_not_sent_after_reminders_are_turned_off(player, push_sender):
     create_device(player)
     create_notification(player, kind=NotificationKind.JACKPOT_REMINDER)
-    service.save_preference(player.id, False, 6)
+    preferences.save_preference(player.id, False, 6)
 
     deliver_next_batch()
 

@@ -136,3 +136,16 @@ def test_timeout_is_retryable(gateway):
 
     with pytest.raises(PushUnavailableError, match="timed out"):
         GorushPushSender(gateway.url, "nz.fantail.app", timeout_seconds=0.05).send([MESSAGE], NOW)
+
+
+def test_provider_outage_is_retryable(gateway, sender):
+    gateway.token_errors = {"token-0": "fcm service send message error: unavailable"}
+
+    with pytest.raises(PushUnavailableError, match="fcm"):
+        sender.send([MESSAGE], NOW)
+
+
+def test_outage_of_one_provider_does_not_repeat_the_messages_of_the_other(gateway, sender):
+    gateway.token_errors = {"token-0": "fcm service send message error: unavailable"}
+
+    assert sender.send(build_messages(2), NOW) == set()

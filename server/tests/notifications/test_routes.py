@@ -1,7 +1,10 @@
 import pytest
 
+from fantail.accounts.sessions import revoke_player_sessions
+from fantail.notifications.devices import MAX_DEVICE_COUNT
 from fantail.notifications.models import PushDevice
-from fantail.notifications.service import INBOX_RETENTION, MAX_DEVICE_COUNT
+from fantail.notifications.service import INBOX_RETENTION
+from tests.concurrency import TIMEOUT_SECONDS, wait_until_blocking
 from tests.factories import count_rows, create_player
 from tests.notifications.factories import create_device, create_notification, list_notifications
 
@@ -122,3 +125,13 @@ def test_oldest_device_is_dropped_at_the_limit(player, clock):
 @pytest.mark.parametrize("token", ["", "two words", "token\n", "a" * 1025])
 def test_malformed_token_is_refused(client, player, token):
     assert put_device(client, player, token).status_code == 422
+
+
+def test_device_registration_that_races_a_sign_out_is_refused(client, session, player, executor):
+    revoke_player_sessions(player.id)
+    registration = executor.submit(put_device, client, player, "token")
+    wait_until_blocking(session)
+
+    session.commit()
+
+    assert registration.result(TIMEOUT_SECONDS).status_code == 401

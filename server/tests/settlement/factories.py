@@ -11,7 +11,3 @@ FIVE_MATCH_LINE = Line((1, 3, 9, 14, 22, 31))
 
 def fetch_ticket(client, player, ticket):
     return client.get(f"/tickets/{ticket.id}", headers=player.headers).json
-
-
-def scan_ticket(client, ticket):
-    return client.post("/tickets/scan", json={"serial": ticket.serial}).json

@@ -16,7 +16,8 @@ from tests.factories import (
     create_paper_ticket,
     get_balance_cents,
 )
-from tests.settlement.factories import IN_PERSON_LINE, fetch_ticket, scan_ticket
+from tests.settlement.factories import IN_PERSON_LINE, fetch_ticket
+from tests.tickets.scan_helpers import scan_ticket
 
 
 @pytest.fixture

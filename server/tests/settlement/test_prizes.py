@@ -13,16 +13,14 @@ from tests.factories import (
     create_online_ticket,
     create_paper_ticket,
     get_balance_cents,
+    split_digits,
 )
-from tests.settlement.factories import FIVE_MATCH_LINE, JACKPOT_LINE, fetch_ticket, scan_ticket
+from tests.settlement.factories import FIVE_MATCH_LINE, JACKPOT_LINE, fetch_ticket
+from tests.tickets.scan_helpers import scan_ticket
 
 KENO_RESULT = DrawResult(tuple(range(1, 21)))
 # THREE_MATCH_LINE matches none of these.
 OTHER_MAIN_RESULT = DrawResult((1, 2, 4, 5, 6, 8), extra_ball=10, bonus_ball=1)
-
-
-def split_digits(text):
-    return tuple(int(digit) for digit in text)
 
 
 def test_jackpot_is_shared_by_paper_and_online_lines(client, player, terminal):

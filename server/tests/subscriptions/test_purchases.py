@@ -103,14 +103,21 @@ def test_weekly_subscription_keeps_its_weekday_after_downtime(player, scheduler,
     assert (list_bought_draw_numbers(subscription), subscription.next_draw_number) == ([], 6)
 
 
-def test_short_funds_set_the_status_and_send_a_push(scheduler, services):
+def test_short_funds_set_the_status(scheduler):
+    subscription = create_subscription(create_player(balance_cents=0))
+
+    scheduler.open_next_draw()
+
+    assert subscription.status == SubscriptionStatus.INSUFFICIENT_FUNDS
+
+
+def test_short_funds_send_a_push(scheduler, services):
     player = create_player(balance_cents=0)
     create_device(player)
     subscription = create_subscription(player)
 
     scheduler.open_next_draw()
 
-    assert subscription.status == SubscriptionStatus.INSUFFICIENT_FUNDS
     assert [(message.kind, message.ref) for message in services.push_sender.messages] == [
         (NotificationKind.INSUFFICIENT_FUNDS, str(subscription.id))
     ]
@@ -199,13 +206,20 @@ def test_weekly_subscription_is_active_again_when_its_unpaid_draw_closes(schedul
     assert (subscription.status, subscription.next_draw_number) == (SubscriptionStatus.ACTIVE, 4)
 
 
-def test_weekly_limit_stops_the_purchase_and_says_so(scheduler):
-    player = create_player(weekly_limit_cents=LINE_COST_CENTS - 1)
-    subscription = create_subscription(player)
+def test_weekly_limit_stops_the_purchase(scheduler):
+    subscription = create_subscription(create_player(weekly_limit_cents=LINE_COST_CENTS - 1))
 
     scheduler.open_next_draw()
 
     assert (count_rows(Ticket), subscription.refusal) == (0, Refusal.WEEKLY_LIMIT_EXCEEDED)
+
+
+def test_player_is_told_of_a_purchase_that_the_weekly_limit_stopped(scheduler):
+    player = create_player(weekly_limit_cents=LINE_COST_CENTS - 1)
+    create_subscription(player)
+
+    scheduler.open_next_draw()
+
     assert "over your weekly limit" in list_notifications(player)[0].body
 
 

@@ -3,17 +3,16 @@ from functools import partial
 import pytest
 from sqlalchemy import select, update
 
-from dev.draws import run_draw
+from dev.draws import close_draw, publish_result, run_draw, settle_draws
 from fantail.draws.models import Draw, DrawStatus
-from fantail.games.lines import Line
 from fantail.games.rules import GameCode
 from fantail.settlement.models import Prize
 from tests import factories
-from tests.concurrency import run_concurrently
+from tests.concurrency import run_after_statement, run_concurrently
+from tests.factories import get_refusal
+from tests.tickets.scan_helpers import FIVE_AND_EXTRA_LINE
 
 PRIZE_CENTS = 2_80
-# Against MAIN_RESULT: division 2, $20,000.
-FIVE_AND_EXTRA_LINE = Line((3, 9, 14, 18, 22, 40))
 
 
 def post_claim(client, terminal, ticket, validation_code=None, idempotency_key=None):
@@ -22,10 +21,6 @@ def post_claim(client, terminal, ticket, validation_code=None, idempotency_key=N
         json={"validationCode": validation_code or ticket.validation_code},
         headers=terminal.build_headers(idempotency_key) if idempotency_key else terminal.headers,
     )
-
-
-def get_refusal(response):
-    return response.status_code, response.json["code"]
 
 
 def create_drawn_ticket(terminal, line=factories.THREE_MATCH_LINE, draw_count=1):
@@ -182,3 +177,14 @@ def test_online_ticket_is_not_recognised(client, terminal, player):
     response = post_claim(client, terminal, ticket, "00000000")
 
     assert get_refusal(response) == (404, "ticket_not_recognised")
+
+
+@pytest.mark.parametrize("statement_number", range(1, 7))
+def test_claim_during_settlement_is_paid_or_told_to_wait(client, terminal, statement_number):
+    ticket = factories.create_paper_ticket(terminal, [factories.THREE_MATCH_LINE])
+    publish_result(close_draw(GameCode.MAIN).id, factories.MAIN_RESULT)
+
+    with run_after_statement(statement_number, settle_draws):
+        response = post_claim(client, terminal, ticket)
+
+    assert response.status_code == 200 or response.json["code"] == "not_drawn"

@@ -31,7 +31,7 @@ def test_creation_is_audited_without_the_key(cli, session):
     result = run_change(cli, "create", factories.create_store().code)
 
     entry = session.scalars(select(AuditEntry)).one()
-    assert (entry.operator, entry.action) == ("mere", "terminal.create")
+    assert (entry.operator, entry.action) == ("mere", "terminals.create")
     assert get_printed_key(result) not in str(entry.details)
 
 

@@ -13,6 +13,7 @@ from fantail.settlement.models import Prize
 from fantail.tickets.models import Ticket
 from tests import factories
 from tests.concurrency import run_concurrently
+from tests.factories import get_refusal
 
 LINE = Line((3, 9, 14, 22, 27, 35), 7)
 STORE_CODE = encode_store_code(Selection(GameCode.MAIN, (LINE,), True, "Nan's Whānau"))
@@ -37,10 +38,6 @@ def post_cancellation(client, terminal, ticket):
 
 def get_receipt(client, terminal, serial):
     return client.get(f"/terminal/tickets/{serial}/receipt", headers=terminal.headers)
-
-
-def get_refusal(response):
-    return response.status_code, response.json["code"]
 
 
 def suspend_sales(session, game):

@@ -18,12 +18,9 @@ from tests.factories import (
     create_online_ticket,
     create_player,
     get_balance_cents,
+    post_purchase,
     update_player,
 )
-
-
-def post_purchase(client, player, body, idempotency_key=None):
-    return client.post("/tickets", json=body, headers=player.build_headers(idempotency_key))
 
 
 def test_four_lines_with_bonus_cost_six_dollars(client, player):

@@ -1,12 +1,11 @@
 """A winning ticket is never `not_winner`, whenever it is scanned."""
 
-import contextvars
 from concurrent.futures import ThreadPoolExecutor
 from itertools import groupby
 from threading import Event
 
 import pytest
-from sqlalchemy import delete, event
+from sqlalchemy import delete
 
 from dev.draws import close_draw, publish_result, run_draw, settle_draws
 from fantail.games.lines import Line
@@ -14,6 +13,7 @@ from fantail.games.results import DrawResult
 from fantail.games.rules import GameCode
 from fantail.settlement.models import Prize
 from fantail.settlement.service import advance_settlement, list_unsettled_draw_ids
+from tests.concurrency import run_after_statement
 from tests.factories import MAIN_RESULT, THREE_MATCH_LINE, create_paper_ticket
 from tests.tickets.scan_helpers import post_scan
 
@@ -79,27 +79,13 @@ def test_ticket_that_wins_only_its_last_draw_stays_in_progress_until_then(client
 
 @pytest.mark.parametrize(("statement_number", "expected_outcome"), [(1, "winner"), (2, "settling")])
 def test_settlement_that_commits_between_the_statements_of_a_scan(
-    app, client, terminal, statement_number, expected_outcome
+    client, terminal, statement_number, expected_outcome
 ):
     serial = create_paper_ticket(terminal, [THREE_MATCH_LINE]).serial
     publish_result(close_draw(GameCode.MAIN).id, MAIN_RESULT)
-    executed_count = 0
 
-    def settle_in_own_session():
-        with app.app_context():
-            settle_draws()
-
-    def settle_after_statement(*_):
-        nonlocal executed_count
-        executed_count += 1
-        if executed_count == statement_number:
-            contextvars.Context().run(settle_in_own_session)
-
-    event.listen(app.extensions["engine"], "after_cursor_execute", settle_after_statement)
-    try:
+    with run_after_statement(statement_number, settle_draws):
         outcome = scan_outcome(client, serial)
-    finally:
-        event.remove(app.extensions["engine"], "after_cursor_execute", settle_after_statement)
 
     assert (outcome, list_unsettled_draw_ids()) == (expected_outcome, [])
 

@@ -243,3 +243,44 @@ def test_top_up_buys_a_short_subscriptions_ticket_at_once(client, short_subscrib
     post_top_up(client, short_subscriber)
 
     assert count_rows(Ticket, player_id=short_subscriber.id) == 1
+
+
+def test_gateway_outage_does_not_occupy_the_workers(client, player, gateway, clock, monkeypatch):
+    references = []
+
+    def resolve_charge(reference):
+        references.append(reference)
+        if len(references) > 20:
+            return PaymentStatus.DECLINED
+        clock.advance(seconds=10)
+        raise TimeoutError
+
+    gateway.charge_status = PaymentStatus.PENDING
+    for _ in range(10):
+        post_top_up(client, player)
+    monkeypatch.setattr(gateway, "resolve_charge", resolve_charge)
+    clock.time += RECONCILE_INTERVAL
+
+    reconcile_top_ups()
+    reconcile_top_ups()
+
+    assert len(references) == 1
+
+
+def test_top_up_that_the_gateway_always_fails_on_does_not_block_the_next(
+    client, player, gateway, clock, monkeypatch, pending_top_up
+):
+    def resolve_charge(reference):
+        if reference == pending_top_up["ref"]:
+            raise ValueError
+        return PaymentStatus.APPROVED
+
+    clock.advance(seconds=1)
+    post_top_up(client, player, 30_00)
+    monkeypatch.setattr(gateway, "resolve_charge", resolve_charge)
+
+    for _ in range(2):
+        clock.time += RECONCILE_INTERVAL
+        reconcile_top_ups()
+
+    assert get_balance_cents(player) == 130_00

@@ -126,10 +126,15 @@ def test_processing_applies_the_payout_status(
     assert get_amounts(client, player) == expected_amounts
 
 
-def test_processing_is_audited_and_notifies_the_player(cli, withdrawal):
+def test_processing_is_audited(cli, withdrawal):
     run_withdrawals_command(cli, "process", withdrawal["id"])
 
     assert count_rows(AuditEntry, operator="mere", action="withdrawals.process") == 1
+
+
+def test_processing_notifies_the_player(cli, withdrawal):
+    run_withdrawals_command(cli, "process", withdrawal["id"])
+
     assert count_rows(Notification, kind="withdrawal") == 1
 
 
@@ -195,3 +200,19 @@ def test_account_rejected_after_the_request_is_not_paid(
     run_withdrawals_command(cli, "process", "--all")
 
     assert (gateway.payouts, get_amounts(client, player)) == ({}, (100_00, 0))
+
+
+def test_withdrawal_that_another_operator_rejects_does_not_stop_the_rest(
+    client, cli, player, bank_account_id, gateway, monkeypatch
+):
+    ids = [post_withdrawal(client, player, bank_account_id, 10_00).json["id"] for _ in range(3)]
+
+    def send_payout(*_):
+        run_withdrawals_command(cli, "reject", ids[1], "--reason", "Requested by the player")
+        return PaymentStatus.APPROVED
+
+    monkeypatch.setattr(gateway, "send_payout", send_payout)
+
+    run_withdrawals_command(cli, "process", "--all")
+
+    assert get_amounts(client, player) == (80_00, 0)
