@@ -3,6 +3,7 @@
 from fantail.draws.sales import lock_draws_for_sale
 from fantail.idempotency.models import KeyOwner, Operation
 from fantail.idempotency.service import reserve_key
+from fantail.live_events import queue_refresh
 from fantail.location.service import LocationFix, validate_location_fix
 from fantail.tickets.orders import Order, insert_ticket
 from fantail.tickets.queries import get_ticket
@@ -17,7 +18,9 @@ def purchase_ticket(
     if not reserve_key(KeyOwner.PLAYER, player_id, idempotency_key, Operation.PURCHASE, order):
         return get_ticket(player_id, int(get_transaction_by_key(player_id, idempotency_key).ref))
     validate_location_fix(location)
-    return issue_online_ticket(player_id, order, idempotency_key)
+    ticket = issue_online_ticket(player_id, order, idempotency_key)
+    queue_refresh(["tickets", "wallet"], player_id)
+    return ticket
 
 
 def issue_online_ticket(player_id: int, order: Order, idempotency_key: str | None) -> TicketResult:
