@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildGamesPage, buildUpcomingDraw } from '../fixtures/games';
+import { buildWallet } from '../fixtures/player';
 import { buildTicket } from '../fixtures/tickets';
 import { refuseWith } from '../support/fakeApi';
 import { renderStack } from '../support/render';
@@ -23,7 +24,7 @@ async function renderConfirm({ order, purchase = buildTicket(), ...options } = {
   const app = await renderStack(stack, {
     api: {
       'GET /games': buildGamesPage(),
-      'GET /wallet': { balanceCents: 2000, pendingWithdrawCents: 500, availableCents: 1500 },
+      'GET /wallet': buildWallet({ balanceCents: 2000, pendingWithdrawCents: 500 }),
       'GET /tickets/{id}': buildTicket(),
       'POST /tickets': purchase,
     },

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildGame, buildGamesPage } from '../fixtures/games';
+import { buildWallet } from '../fixtures/player';
 import { failConnection, neverRespond } from '../support/fakeApi';
 import { renderApp } from '../support/render';
 
@@ -37,7 +38,7 @@ it('shows the latest Big Six numbers in drawn order', async () => {
 it('shows the balance that is available to play', async () => {
   await renderHome({
     api: {
-      'GET /wallet': { balanceCents: 6250, pendingWithdrawCents: 2000, availableCents: 4250 },
+      'GET /wallet': buildWallet({ balanceCents: 6250, pendingWithdrawCents: 2000 }),
     },
   });
   expect(await screen.findByRole('button', { name: 'Wallet, $42.50' })).toBeOnTheScreen();

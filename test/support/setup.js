@@ -50,7 +50,8 @@ NativeModules.NativeAnimatedModule.startAnimatingNode = (_id, _nodeTag, _config,
 };
 
 // These library components set state from timers of their own, which no test can wrap in `act`.
-const LIBRARY_TIMER_WARNING = /^An update to (BottomTabView|Animated\(View\)) inside a test/;
+const LIBRARY_TIMER_WARNING =
+  /^An update to (BottomTabView|Animated\(View\)|ForwardRef\(FlashList\)|ViewHolderCollection) inside a test/;
 
 // A console error fails its test; a test that expects one replaces `console.error` with a spy. An
 // `act` warning is only printed, because whether a countdown's tick causes one depends on timing.
