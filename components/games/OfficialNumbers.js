@@ -40,7 +40,10 @@ export default function OfficialNumbers({
             <Ball key={index} number={number} game={game} size={size} />
           ))}
           {namedBalls.map((ball) => (
-            <View key={ball.game} style={[styles.namedBall, { width: size }]}>
+            <View
+              key={ball.game}
+              style={[styles.namedBall, captions && styles.captionedBall, { width: size }]}
+            >
               <Ball number={ball.number} game={ball.game} size={size} style={styles.fill} />
               {captions && (
                 <Text color="dim" align="center" allowFontScaling={false} style={styles.caption}>
@@ -60,13 +63,15 @@ const styles = StyleSheet.create({
   captioned: { paddingBottom: CAPTION_HEIGHT },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   namedBall: { flexShrink: 1 },
+  // Keeps the two captions apart when the balls shrink.
+  captionedBall: { marginLeft: spacing.xs },
   fill: { width: '100%' },
   caption: {
     position: 'absolute',
     left: -spacing.sm,
     right: -spacing.sm,
     bottom: -CAPTION_HEIGHT,
-    fontSize: 11,
+    fontSize: 10,
     lineHeight: 16,
   },
 });
