@@ -67,7 +67,7 @@ def verify_identity(player_id: int, *, require_document: bool = True) -> None:
     player.verified = True
     player.identity_rejection_reason = None
     add_notification(
-        player_id, NotificationKind.IDENTITY, "You're verified", "We've checked your identity."
+        player_id, NotificationKind.IDENTITY, "You’re verified", "We’ve checked your identity."
     )
 
 
@@ -82,7 +82,7 @@ def reject_identity(player_id: int, reason: RejectionReason) -> None:
     add_notification(
         player_id,
         NotificationKind.IDENTITY,
-        "We couldn't verify your ID",
+        "We couldn’t verify your ID",
         "See why, and send another photo.",
     )
 

@@ -24,9 +24,9 @@ Kia ora,
 
 Your code to reset your Fantail password is {code}
 
-Enter it in the app within {minutes} minutes. It works once. Don't share it with anyone.
+Enter it in the app within {minutes} minutes. It works once. Don’t share it with anyone.
 
-If you didn't ask for a code, you can ignore this email. Your password hasn't changed.
+If you didn’t ask for a code, you can ignore this email. Your password hasn’t changed.
 """
 
 

@@ -14,21 +14,21 @@ def notify_refusal(subscription: Subscription, draw: Draw, refusal: Refusal) -> 
     cost = format_cents(subscription.cost_cents)
     close_time = format_close_time(draw.closes_at)
     kind = NotificationKind.SUBSCRIPTION_STOPPED
-    title = f"Your {name} ticket wasn't bought"
+    title = f"Your {name} ticket wasn’t bought"
 
     if refusal == Refusal.INSUFFICIENT_FUNDS:
         kind = NotificationKind.INSUFFICIENT_FUNDS
         title = f"Not enough funds for your {name} subscription"
-        body = f"Your ticket costs {cost}. If you top up before {close_time}, we'll buy it for you."
+        body = f"Your ticket costs {cost}. If you top up before {close_time}, we’ll buy it for you."
     elif refusal == Refusal.WEEKLY_LIMIT_EXCEEDED:
         body = (
             f"At {cost}, it would take you over your weekly limit. "
-            f"We'll buy it only if it fits within your limit before {close_time}."
+            f"We’ll buy it only if it fits within your limit before {close_time}."
         )
     elif refusal == Refusal.UNVERIFIED:
         body = "We need to verify your identity before your subscription can buy tickets."
     else:
-        body = f"Sales are on hold. We'll buy it if they start again before {close_time}."
+        body = f"Sales are on hold. We’ll buy it if they start again before {close_time}."
     add_notification(
         subscription.player_id,
         kind,
@@ -44,8 +44,8 @@ def notify_missed_draw(subscription: Subscription) -> None:
         subscription.player_id,
         NotificationKind.SUBSCRIPTION_STOPPED,
         f"Your {GAME_RULES[subscription.game].name} subscription missed a draw",
-        f"Sorry, we couldn't buy your ticket for draw {subscription.next_draw_number} before sales "
-        "closed. You weren't charged, and your subscription carries on.",
+        f"Sorry, we couldn’t buy your ticket for draw {subscription.next_draw_number} before sales "
+        "closed. You weren’t charged, and your subscription carries on.",
         ref=str(subscription.id),
     )
 
@@ -55,5 +55,5 @@ def notify_self_exclusion(player_id: int) -> None:
         player_id,
         NotificationKind.SUBSCRIPTION_STOPPED,
         "Your subscriptions are paused",
-        "We won't buy any tickets while you're self-excluded, and nothing restarts by itself.",
+        "We won’t buy any tickets while you’re self-excluded, and nothing restarts by itself.",
     )

@@ -97,7 +97,7 @@ def review_bank_account(bank_account_id: int, status: BankAccountStatus, operato
         title = "Your bank account is verified"
         body = f"You can now withdraw to your account ending {ending}."
     else:
-        title = "We couldn't verify your bank account"
+        title = "We couldn’t verify your bank account"
         body = f"Check that the account ending {ending} is in your name, or add another."
     add_notification(account.player_id, NotificationKind.BANK_ACCOUNT, title, body)
     append_audit_entry(operator, "withdrawals.review_account", id=account.id, status=status)

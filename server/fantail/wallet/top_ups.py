@@ -153,6 +153,6 @@ def _notify_outcome(transaction: Transaction) -> None:
     if transaction.status == TransactionStatus.DONE:
         title, body = "Your top-up has arrived", f"{amount} is now in your wallet."
     else:
-        title = "Your top-up didn't go through"
-        body = f"The {amount} payment was declined, and your card wasn't charged."
+        title = "Your top-up didn’t go through"
+        body = f"The {amount} payment was declined, and your card wasn’t charged."
     add_notification(transaction.player_id, NotificationKind.TOPUP, title, body)

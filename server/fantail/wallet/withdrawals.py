@@ -166,10 +166,10 @@ def _finish_withdrawal(wallet: Wallet, withdrawal: Withdrawal, *, is_paid: bool)
         wallet.balance_cents -= amount_cents
         transaction.status = TransactionStatus.DONE
         title = "Your withdrawal is on its way"
-        body = f"We've sent {amount} to your account ending {ending}."
+        body = f"We’ve sent {amount} to your account ending {ending}."
     else:
         transaction.status = TransactionStatus.FAILED
-        title = "Your withdrawal didn't go through"
-        body = f"We couldn't pay your account ending {ending}. {amount} is back in your wallet."
+        title = "Your withdrawal didn’t go through"
+        body = f"We couldn’t pay your account ending {ending}. {amount} is back in your wallet."
     add_notification(wallet.player_id, NotificationKind.WITHDRAWAL, title, body)
     queue_refresh(["wallet"], wallet.player_id)
