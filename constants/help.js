@@ -59,7 +59,7 @@ export const HELP_TOPICS = [
       {
         question: 'How do I withdraw?',
         answer:
-          'Add a bank account in your name and, once we’ve verified it, withdraw $10 or more. The withdrawal shows as pending until it’s processed, and that money can’t be spent.',
+          'Add a bank account in your name and, once we’ve verified it, withdraw to it. The withdrawal shows as pending until it’s processed, and that money can’t be spent.',
         link: { label: 'Withdraw', route: 'Withdraw' },
       },
     ],
