@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/theme';
 import { formatDistance } from '../../utils/storeSearch';
 import { Card, IconTile, Text } from '../ui';
@@ -8,16 +9,17 @@ import OpenStatus from './OpenStatus';
 
 export default function StoreCard({ store, distanceKm, nowMs }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card
       onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
       style={styles.card}
     >
-      <IconTile icon="storefront" color="info" />
+      {!isLargeText && <IconTile icon="storefront" color="info" />}
       <View style={styles.text}>
-        <View style={styles.titleRow}>
-          <Text variant="subheading" style={styles.name}>
+        <View style={!isLargeText && styles.titleRow}>
+          <Text variant="subheading" style={!isLargeText && styles.name}>
             {store.name}
           </Text>
           {distanceKm !== null && (

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { formatClockTime, WEEKDAY_NAMES } from '../../utils/subscriptions';
 import { formatCount } from '../../utils/text';
 import { Card, ChipGroup, SectionHeading, Text } from '../ui';
@@ -39,6 +41,7 @@ export default function FrequencyPicker({ rules, schedule, onChange }) {
           <ChipGroup
             label="Draw day"
             options={dayOptions}
+            chipStyle={styles.day}
             value={schedule.weekday}
             onChange={(weekday) => onChange({ weekday })}
           />
@@ -60,3 +63,8 @@ export default function FrequencyPicker({ rules, schedule, onChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // At most four to a row, so that seven days split evenly.
+  day: { minWidth: '21%' },
+});

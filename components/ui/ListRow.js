@@ -1,13 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../styles/theme';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
 import Touchable from './Touchable';
 
-// With larger system text the value moves under the title, which it would otherwise squeeze.
-const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
+// Below this window width, divided by the font scale, a long word does not fit beside the icon.
+const MIN_SCALED_WIDTH_FOR_ICON = 190;
 
 export default function ListRow({
   icon,
@@ -24,7 +25,9 @@ export default function ListRow({
   ...viewProps
 }) {
   const Container = onPress ? Touchable : View;
-  const isValueStacked = useWindowDimensions().fontScale > MAX_INLINE_VALUE_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const isIconShown = Boolean(icon) && width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON;
+  const isValueStacked = useIsLargeText();
   const valueText = Boolean(value) && (
     <Text variant="label" weight="bold" color={valueColor} style={!isValueStacked && styles.value}>
       {value}
@@ -33,7 +36,7 @@ export default function ListRow({
 
   return (
     <Container onPress={onPress} style={[styles.row, style]} {...viewProps}>
-      {icon && <IconTile icon={icon} color={iconColor} />}
+      {isIconShown && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.text}>
         <Text variant="subheading" color={titleColor}>
           {title}

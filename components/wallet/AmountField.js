@@ -20,6 +20,7 @@ export default function AmountField({ control, validate, ...fieldProps }) {
       keyboardType="decimal-pad"
       returnKeyType="done"
       maxLength={MAX_AMOUNT_LENGTH}
+      maxFontSizeMultiplier={1.4}
       inputStyle={styles.input}
       {...fieldProps}
     />

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useBankAccounts } from '../../hooks/useBankAccounts';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWithdrawal } from '../../hooks/usePayments';
 import { getErrorMessage } from '../../services/api/errorMessages';
@@ -32,6 +33,7 @@ function describeRefusal(error) {
 export default function WithdrawForm({ wallet }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const accountsQuery = useBankAccounts();
   const { control, handleSubmit, setValue, setError } = useForm({ defaultValues: { amount: '' } });
   const [chosenAccountId, setChosenAccountId] = useState(null);
@@ -76,7 +78,14 @@ export default function WithdrawForm({ wallet }) {
         control={control}
         validate={(text) => validateWithdrawalAmount(text, wallet)}
         hint={`At least ${formatCentsCompact(wallet.minWithdrawalCents)}`}
-        right={<Button variant="link" label="Withdraw all" onPress={fillAvailableAmount} />}
+        right={
+          <Button
+            variant="link"
+            label={isLargeText ? 'All' : 'Withdraw all'}
+            aria-label="Withdraw all"
+            onPress={fillAvailableAmount}
+          />
+        }
       />
       {accountsQuery.data ? (
         <BankAccountPicker
