@@ -22,7 +22,7 @@ const MESSAGES = [
   [
     'insufficient_funds',
     'Not enough funds for your Big Six subscription',
-    "Your ticket costs $6.00. If you top up before 7:30 pm on Wed 13 Jan, we’ll buy it for you.",
+    'Your ticket costs $6.00. If you top up before 7:30 pm on Wed 13 Jan, we’ll buy it for you.',
   ],
   [
     'results_ready',
@@ -30,7 +30,7 @@ const MESSAGES = [
     'Draw 2201 was held on Sat 9 Jan. See how your numbers went.',
   ],
   ['withdrawal', 'Withdrawal paid', '$20.00 is on its way to your bank account.'],
-  ['identity', "You’re verified", "We’ve checked your identity."],
+  ['identity', 'You’re verified', 'We’ve checked your identity.'],
 ];
 
 function buildMessages() {
