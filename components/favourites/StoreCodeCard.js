@@ -9,6 +9,8 @@ import { Logo, Text } from '../ui';
 
 const MAX_CODE_SIZE = 400;
 const MAX_HEIGHT_FRACTION = 0.46;
+// Larger text above the code would push it off a small screen.
+const MAX_HEADING_SCALE = 1.2;
 const QUIET_ZONE_MODULE_COUNT = 4;
 
 /** Returns a lower bound of the modules on a side, so the quiet zone is never too narrow. */
@@ -29,10 +31,20 @@ export default function StoreCodeCard({ favourite, ref }) {
     <View ref={ref} collapsable={false} style={styles.card}>
       {printName ? (
         <View style={styles.caption}>
-          <Text variant="overline" color="inkMuted" align="center">
+          <Text
+            variant="overline"
+            color="inkMuted"
+            align="center"
+            maxFontSizeMultiplier={MAX_HEADING_SCALE}
+          >
             Prints on your ticket
           </Text>
-          <Text variant="title" color="onBright" align="center">
+          <Text
+            variant="title"
+            color="onBright"
+            align="center"
+            maxFontSizeMultiplier={MAX_HEADING_SCALE}
+          >
             {printName}
           </Text>
         </View>

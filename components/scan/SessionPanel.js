@@ -20,16 +20,18 @@ function describeProgress(scans) {
   return `${checkedCount < scans.length ? `${checkedCount} of ` : ''}${ticketCount} checked`;
 }
 
+function useMaxPanelHeight() {
+  const { height } = useWindowDimensions();
+  const availableHeight = Math.min(height - RESERVED_HEIGHT, height * MAX_WINDOW_FRACTION);
+  return Math.max(MIN_PANEL_HEIGHT, availableHeight);
+}
+
 /** The tickets scanned since the app opened, with their running total. */
 export default function SessionPanel({ scans, onOpenScan, onClear }) {
-  const { height } = useWindowDimensions();
+  const maxHeight = useMaxPanelHeight();
   const scrollRef = useRef(null);
   const totalCents = sumUnclaimedCents(scans);
   const newestSerial = scans[0].serial;
-  const maxHeight = Math.max(
-    MIN_PANEL_HEIGHT,
-    Math.min(height - RESERVED_HEIGHT, height * MAX_WINDOW_FRACTION),
-  );
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0 });
@@ -64,19 +66,22 @@ export default function SessionPanel({ scans, onOpenScan, onClear }) {
 
 export function EmptySessionPanel() {
   const isOnline = useIsOnline();
+  const maxHeight = useMaxPanelHeight();
 
   return (
-    <View style={[styles.panel, styles.rows]}>
-      <ListRow
-        icon={isOnline ? 'qrcode-scan' : 'wifi-off'}
-        iconColor={isOnline ? 'link' : 'warning'}
-        title={isOnline ? 'Point at the square code' : 'You’re offline'}
-        subtitle={
-          isOnline
-            ? 'Scan one ticket after another and we’ll add up your winnings.'
-            : 'Scan anyway. We’ll check your tickets when you’re back online.'
-        }
-      />
+    <View style={[styles.panel, { maxHeight }]}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.rows}>
+        <ListRow
+          icon={isOnline ? 'qrcode-scan' : 'wifi-off'}
+          iconColor={isOnline ? 'link' : 'warning'}
+          title={isOnline ? 'Point at the square code' : 'You’re offline'}
+          subtitle={
+            isOnline
+              ? 'Scan one ticket after another and we’ll add up your winnings.'
+              : 'Scan anyway. We’ll check your tickets when you’re back online.'
+          }
+        />
+      </ScrollView>
     </View>
   );
 }

@@ -5,8 +5,8 @@ import { typography } from '../../styles/typography';
 import { formatCents } from '../../utils/money';
 import { Confetti, HeroCard, Icon, Text } from '../ui';
 
-// The screen's gutters and the card's padding.
-const HORIZONTAL_INSET = 72;
+// The screen's gutters, and the card's edges, where the confetti rests.
+const HORIZONTAL_INSET = 100;
 // The mean advance of Saira Bold's digits and separators, in ems.
 const CHARACTER_WIDTH = 0.62;
 

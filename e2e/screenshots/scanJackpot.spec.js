@@ -30,7 +30,7 @@ test('a $50 million paper ticket', async ({ page, captureScreen }) => {
   await captureScreen('scan-jackpot-result');
 
   await clickButton('How to claim');
-  await expect(page.getByText('Your reference')).toBeVisible();
+  await expect(page.getByText('Your reference', { exact: true })).toBeVisible();
   await captureScreen('scan-jackpot-how-to-claim');
 
   await clickButton('Close');

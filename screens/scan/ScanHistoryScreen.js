@@ -3,16 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import ScanRow from '../../components/scan/ScanRow';
 import UnclaimedScanCard from '../../components/scan/UnclaimedScanCard';
+import OutcomeHero from '../../components/tickets/OutcomeHero';
 import {
   ConfirmDialog,
-  HeroCard,
   IconButton,
   ListCard,
   OfflineNotice,
   Screen,
   SectionHeading,
   StateView,
-  Text,
 } from '../../components/ui';
 import { useRemoveScans, useScanRefresh } from '../../hooks/useScans';
 import { useScanHistory } from '../../state/scanHistory';
@@ -28,7 +27,7 @@ export default function ScanHistoryScreen({ navigation }) {
   const removeScans = useRemoveScans();
   const [isConfirming, setIsConfirming] = useState(false);
   const { unclaimed, undecided, unrecognised, final } = groupScans(scans);
-  const unclaimedAmount = formatCents(sumUnclaimedCents(unclaimed));
+  const unclaimedCents = sumUnclaimedCents(unclaimed);
 
   const openScan = (serial) => navigation.navigate('ScanResult', { serial });
 
@@ -59,17 +58,14 @@ export default function ScanHistoryScreen({ navigation }) {
         <OfflineNotice message="We’ll update these tickets when you’re back online." />
       )}
       {unclaimed.length > 0 && (
-        <HeroCard variant="win">
-          <Text variant="overline" color="muted">
-            Unclaimed winnings
-          </Text>
-          <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
-            {unclaimedAmount}
-          </Text>
-          <Text variant="small" color="muted">
-            On {formatCount(unclaimed.length, 'ticket')}. You need the paper ticket to claim.
-          </Text>
-        </HeroCard>
+        <OutcomeHero
+          variant="win"
+          icon="trophy"
+          iconColor="jackpot"
+          title="Unclaimed winnings"
+          amountCents={unclaimedCents}
+          message={`On ${formatCount(unclaimed.length, 'ticket')}. You need the paper ticket to claim.`}
+        />
       )}
       {unclaimed.map((scan) => (
         <UnclaimedScanCard key={scan.serial} scan={scan} onPress={() => openScan(scan.serial)} />
@@ -84,7 +80,7 @@ export default function ScanHistoryScreen({ navigation }) {
         title="Clear your scan history?"
         message={
           unclaimed.length > 0
-            ? `You still have ${unclaimedAmount} to claim, so keep your paper tickets. This only removes the list and its reminders from this phone.`
+            ? `You still have ${formatCents(unclaimedCents)} to claim, so keep your paper tickets. This only removes the list and its reminders from this phone.`
             : 'This removes the list and its reminders from this phone. Your paper tickets stay valid.'
         }
         confirmLabel="Clear"

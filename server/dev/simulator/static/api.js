@@ -11,7 +11,7 @@ const ERROR_MESSAGES = {
   validation_code_incorrect: 'The validation code doesn’t match this ticket.',
   already_claimed: 'This ticket’s prizes have already been paid.',
   no_prize: 'This ticket has no prize to pay.',
-  not_drawn: 'This ticket’s draw hasn’t been held yet.',
+  not_drawn: 'No prize yet: this ticket still has a draw to finish. The customer keeps it.',
   claim_in_person: 'This prize is too large for a store. The customer claims it in person.',
   claim_expired: 'The time to claim this prize has passed.',
 };

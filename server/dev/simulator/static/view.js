@@ -4,9 +4,9 @@ const OUTCOME_LABELS = {
   winner: 'Winner',
   not_winner: 'Not a winner',
   not_drawn: 'Draw not yet held',
-  settling: 'Results being checked',
-  in_progress: 'More draws to come',
-  claimed: 'Prize paid',
+  settling: 'Prizes being calculated',
+  in_progress: 'Still in play',
+  claimed: 'Already paid',
   expired: 'Prize expired',
   cancelled: 'Cancelled',
 };
