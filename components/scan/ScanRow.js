@@ -21,7 +21,7 @@ export default function ScanRow({ scan, onPress, style }) {
             {title}
           </Text>
           {Boolean(value) && (
-            <Text variant="label" weight="bold" color="money">
+            <Text variant="label" weight="bold" color="money" maxFontSizeMultiplier={1.4}>
               {value}
             </Text>
           )}
