@@ -75,8 +75,14 @@ class Deployment:
     def create_local_app(self) -> Flask:
         """Return an app in this process, on the same database and broker, to arrange data."""
         services = replace(create_fake_services(), clock=SystemClock())
-        # Its session stays open while a benchmark runs.
-        return create_app(Settings(**self.settings, idle_transaction_timeout_seconds=0), services)
+        settings = Settings(
+            **self.settings,
+            # Its session stays open while a benchmark runs.
+            idle_transaction_timeout_seconds=0,
+            # Every app in a process shares one limiter, which must outlive this Redis.
+            rate_limit_storage_url="memory://",
+        )
+        return create_app(settings, services)
 
     def start_redis(self) -> None:
         options = ["--bind", LOOPBACK_HOST, "--port", str(self.redis_port), "--save", ""]
