@@ -36,6 +36,11 @@ class Player(Base):
         Index(None, "email", unique=True, postgresql_where=text("closed_at IS NULL")),
         Index("ix_players_closed_email", "email", postgresql_where=text("closed_at IS NOT NULL")),
         Index(None, "dob"),
+        Index(
+            None,
+            "identity_submitted_at",
+            postgresql_where=text("identity_document_name IS NOT NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]

@@ -145,6 +145,13 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("closed_at IS NULL"),
     )
+    op.create_index(
+        op.f("ix_players_identity_submitted_at"),
+        "players",
+        ["identity_submitted_at"],
+        unique=False,
+        postgresql_where=sa.text("identity_document_name IS NOT NULL"),
+    )
     op.create_table(
         "push_backoffs",
         sa.Column("retry_at", sa.DateTime(timezone=True), nullable=False),
@@ -874,6 +881,11 @@ def downgrade() -> None:
     op.drop_table("stores")
     op.drop_table("sales_suspensions")
     op.drop_table("push_backoffs")
+    op.drop_index(
+        op.f("ix_players_identity_submitted_at"),
+        table_name="players",
+        postgresql_where=sa.text("identity_document_name IS NOT NULL"),
+    )
     op.drop_index(
         op.f("ix_players_email"),
         table_name="players",
