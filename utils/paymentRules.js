@@ -66,7 +66,7 @@ export function formatCardExpiry(text) {
 }
 
 /** @returns {{ expiryMonth: number, expiryYear: number } | null} */
-export function parseCardExpiry(text) {
+function parseCardExpiry(text) {
   const match = EXPIRY_PATTERN.exec(text.trim());
   if (!match) return null;
   const expiryMonth = Number(match[1]);
